@@ -42,7 +42,7 @@ cards:
     picture: air
     sentences:
       s8: Avant les pluies, décrochez toutes les vieilles cabosses noires, même les plus hautes.
-      s9: Coupez les gourmands et allégez l'ombre trop épaisse.
+      s9: Coupez les gourmands, ces pousses qui montent tout droit, et allégez l'ombre trop épaisse.
       s10: Creusez des rigoles pour vider les flaques.
       s11: Quand l'air passe, les cabosses sèchent vite et la maladie ralentit.
   - id: round

@@ -116,7 +116,7 @@ quiz:
       b: Dans deux semaines.
       c: Dans deux mois.
     answer: b
-    explanation: Passez tous les 10 à 15 jours, avant que les fèves germent.
+    explanation: Passez tous les 10 à 15 jours, pour éviter les fèves germées.
   - id: q3
     kind: situation
     card: cut
@@ -140,6 +140,7 @@ quiz:
   - id: q5
     kind: situation
     card: open
+    safety: true
     prompt: Vous allez ouvrir vos cabosses. Quel outil prenez-vous ?
     options:
       a: Un coupe-coupe.

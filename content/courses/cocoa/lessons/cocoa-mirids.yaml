@@ -62,7 +62,7 @@ cards:
         safety: true
   - id: canopy
     kind: step
-    picture: pocket
+    picture: cocoa-pruning/open-crown
     sentences:
       s17: Coupez les gourmands, car les mirides aiment ces pousses tendres.
       s18: Quand vous taillez, gardez le toit de feuilles fermé.

@@ -43,7 +43,7 @@ cards:
     sentences:
       s7: Choisissez un endroit plat, jamais inondé, loin des cacaoyers malades.
       s8: Il faut de l'eau tout près, toute l'année.
-      s9: Prévoyez 65 m² par hectare, soit huit grands pas sur huit.
+      s9: Prévoyez 65 m² par hectare à planter, soit huit grands pas sur huit.
       s10: Pour un quart d'hectare, quatre pas sur quatre suffisent.
       s11: Clôturez, puis posez un toit de palmes à 2 m, au-dessus de votre tête.
   - id: bags

@@ -183,12 +183,12 @@ quiz:
     answer: c
     explanation: Bien arrosé la veille, le plant reprend mieux.
   - id: q10
-    kind: recall
-    card: hole
-    prompt: Quelle est la profondeur d'un bon trou ?
+    kind: situation
+    card: crowded
+    prompt: Un voisin plante ses cacaoyers très serrés. Que risque-t-il ?
     options:
-      a: Du coude au bout des doigts.
-      b: La longueur d'une main.
-      c: Un seul coup de houe.
+      a: Beaucoup de cabosses pourries.
+      b: Des arbres trop bas.
+      c: Trop de soleil au sol.
     answer: a
-    explanation: Le trou doit loger toute la motte, avec de la bonne terre autour.
+    explanation: Trop serrés, les arbres filent en hauteur et leurs cabosses pourrissent.

@@ -43,7 +43,7 @@ cards:
         safety: true
   - id: cost
     kind: why
-    picture: exposure
+    picture: first-aid
     sentences:
       s4: Un accident peut coûter plusieurs sacs de cacao, ou la vie.
       s5:
@@ -63,104 +63,107 @@ cards:
         text: Faites-vous lire la dose, et respectez-la.
         safety: true
       s9:
-        text: L'étiquette dit aussi combien attendre avant de revenir au champ, puis avant de récolter.
+        text: Ne mélangez pas deux produits, ne remuez jamais à la main.
         safety: true
       s10:
+        text: L'étiquette dit combien attendre avant de revenir au champ, puis avant de récolter.
+        safety: true
+      s11:
         text: Sans délai de retour écrit, personne n'entre pendant au moins deux jours.
         safety: true
   - id: gear
     kind: step
     picture: gear
     sentences:
-      s11:
+      s12:
         text: Seul un adulte formé traite, avec chapeau, lunettes, masque et gants pour produits chimiques.
         safety: true
-      s12:
+      s13:
         text: Portez des manches longues, et le pantalon par-dessus les bottes.
         safety: true
-      s13:
+      s14:
         text: Évitez le vent, la chaleur et la pluie qui vient.
         safety: true
-      s14:
+      s15:
         text: Restez à au moins 10 m, dix grands pas, de l'eau et des maisons.
         safety: true
-      s15:
+      s16:
         text: "Ne portez rien à la bouche : ni repas, ni boisson, ni cigarette, ni buse bouchée."
         safety: true
   - id: after
     kind: step
     picture: rinse
     sentences:
-      s16:
+      s17:
         text: Rincez trois fois le bidon vide, en versant l'eau dans le pulvérisateur.
         safety: true
-      s17:
+      s18:
         text: Percez-le, et ne le brûlez jamais.
         safety: true
-      s18:
+      s19:
         text: Enfermez bidons et produits à clé, loin des chambres, des repas et du cacao.
         safety: true
-      s19:
+      s20:
         text: Lavez-vous au savon, et lavez votre tenue à part.
         safety: true
   - id: aid
     kind: step
     picture: first-aid
     sentences:
-      s20:
+      s21:
         text: "Du produit sur la peau : retirez les habits et lavez au savon."
         safety: true
-      s21:
+      s22:
         text: "Dans les yeux : rincez à l'eau propre pendant quinze minutes."
         safety: true
-      s22:
+      s23:
         text: "Produit avalé : ne faites pas vomir, ne donnez ni lait, ni huile, ni alcool."
         safety: true
-      s23:
+      s24:
         text: Couchez sur le côté une personne évanouie.
         safety: true
-      s24:
+      s25:
         text: Dans tous les cas, allez vite au centre de santé.
         safety: true
   - id: children
     kind: mistake
     picture: children
     sentences:
-      s25:
+      s26:
         text: L'erreur grave, c'est de laisser un enfant aider au traitement, même pour porter l'eau.
         safety: true
-      s26:
-        text: Avant 18 ans, ni produit, ni champ en traitement, ni outil tranchant.
-        safety: true
       s27:
+        text: Avant 18 ans, on reste loin des traitements et des outils tranchants.
+        safety: true
+      s28:
         text: Un enfant ne grimpe pas, ne brûle rien et ne porte pas de charge lourde.
         safety: true
-      s28: "Sa place est à l'école : pour les gros travaux, entraidez-vous entre adultes."
+      s29: "Sa place est à l'école : entraidez-vous entre adultes."
   - id: recap
     kind: recap
     picture: gear
     sentences:
-      s29: Retenez trois choses.
-      s30:
+      s30: Retenez trois choses.
+      s31:
         text: Seul un adulte formé et bien couvert traite.
         safety: true
-      s31:
+      s32:
         text: Au moindre malaise, faites-vous conduire au centre de santé.
         safety: true
-      s32:
+      s33:
         text: Aucun enfant ne fait de travail dangereux.
         safety: true
   - id: task
     kind: task
     picture: rinse
     sentences:
-      s33:
+      s34:
         text: Aujourd'hui, éloignez les enfants et mettez des gants.
         safety: true
-      s34:
-        text: Enfermez à clé tous les produits de traitement.
+      s35:
+        text: Enfermez à clé tous vos produits.
         safety: true
-      s35: Décidez en famille des travaux réservés aux adultes.
+      s36: Décidez en famille des travaux réservés aux adultes.
 quiz:
   - id: q1
     kind: situation

@@ -71,7 +71,7 @@ cards:
       s21: Arrêtez-vous à dix endroits bien répartis, et levez les yeux.
       s22: Quand un grand arbre vous couvre, mettez un caillou dans votre poche.
       s23: Avec trois ou quatre cailloux à la fin, votre ombre est bonne.
-      s24: Beaucoup moins, il en manque, et beaucoup plus, il y en a trop.
+      s24: Avec moins, il manque de l'ombre, et avec plus, il y en a trop.
   - id: felling
     kind: mistake
     picture: extremes

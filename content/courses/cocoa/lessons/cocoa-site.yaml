@@ -41,57 +41,58 @@ cards:
     kind: step
     picture: fallow
     sentences:
-      s7: Le cacaoyer veut beaucoup de pluie, avec trois mois secs au plus.
-      s8: L'ouest des Plateaux lui convient, comme Kloto, Agou ou Wawa.
-      s9: Ailleurs, voyez le conseiller agricole avant de dépenser.
+      s7: "Le cacaoyer veut beaucoup de pluie : au moins 1 200 millimètres par an."
+      s8: Il supporte trois mois secs au plus.
+      s9: L'ouest des Plateaux lui convient, comme Kloto, Agou ou Wawa.
+      s10: Ailleurs, voyez le conseiller agricole avant de dépenser.
   - id: fallow
     kind: step
     picture: fallow
     sentences:
-      s10: Choisissez une ancienne cacaoyère ou une jachère, un champ laissé au repos.
-      s11: Ne plantez jamais dans la forêt, même en gardant quelques arbres.
-      s12: Les acheteurs pour l'Europe refusent le cacao d'une forêt nouvellement coupée.
-      s13: Si votre jachère porte de grands arbres, montrez-la au conseiller avant de couper.
-      s14: Faites écrire votre accord avec le propriétaire.
+      s11: Choisissez une ancienne cacaoyère ou une jachère, un champ laissé au repos.
+      s12: Ne plantez jamais dans la forêt, même en gardant quelques arbres.
+      s13: Les acheteurs pour l'Europe refusent le cacao d'une forêt nouvellement coupée.
+      s14: Si votre jachère porte de grands arbres, montrez-la au conseiller avant de couper.
+      s15: Faites écrire votre accord avec le propriétaire.
   - id: dig
     kind: step
     picture: pit
     sentences:
-      s15: Creusez jusqu'à 1 m, la hauteur de votre ceinture.
-      s16: Faites 5 à 8 trous par hectare.
-      s17: "Sur un petit champ, faites trois trous : en haut, au milieu et en bas."
+      s16: Creusez jusqu'à 1 m, la hauteur de votre ceinture.
+      s17: Faites 5 à 8 trous par hectare.
+      s18: "Sur un petit champ, faites trois trous : en haut, au milieu et en bas."
   - id: read
     kind: step
     picture: soils
     sentences:
-      s18: Une bonne terre se laisse creuser jusqu'au fond, et continue dessous.
-      s19: Refusez les gravillons épais et la cuirasse, cette pierre rouge très dure.
-      s20: Refusez aussi l'endroit où l'eau reste dans le trou.
-      s21: Une terre grise tachée de rouille montre que l'eau y dort pendant les pluies.
+      s19: Une bonne terre se laisse creuser jusqu'au fond, et continue dessous.
+      s20: Refusez les gravillons épais et la cuirasse, cette pierre rouge très dure.
+      s21: Refusez aussi l'endroit où l'eau reste dans le trou.
+      s22: Une terre grise tachée de rouille montre que l'eau y dort pendant les pluies.
   - id: fire
     kind: mistake
     picture: burning
     sentences:
-      s22: Beaucoup de planteurs brûlent pour nettoyer plus vite.
-      s23: Mais le feu détruit ce qui nourrit la terre.
-      s24: Coupez les herbes et laissez-les pourrir sur place.
-      s25: Gardez les arbres au bord des ruisseaux.
-      s26: Ouvrez seulement la surface que vous pourrez désherber.
+      s23: Beaucoup de planteurs brûlent pour nettoyer plus vite.
+      s24: Mais le feu détruit ce qui nourrit la terre.
+      s25: Coupez les herbes et laissez-les pourrir sur place.
+      s26: Gardez les arbres au bord des ruisseaux.
+      s27: Ouvrez seulement la surface que vous pourrez désherber.
   - id: recap
     kind: recap
     picture: roots
     sentences:
-      s27: Retenez trois choses.
-      s28: Prenez une jachère et laissez la forêt debout.
-      s29: Creusez jusqu'à la ceinture avant de décider.
-      s30: Nettoyez le terrain sans feu.
+      s28: Retenez trois choses.
+      s29: Prenez une jachère et laissez la forêt debout.
+      s30: Creusez jusqu'à la ceinture avant de décider.
+      s31: Nettoyez le terrain sans feu.
   - id: task
     kind: task
     picture: pit
     sentences:
-      s31: Cette semaine, creusez trois trous sur votre terrain.
-      s32: "Regardez ce qui arrête votre outil : la pierre, l'eau, ou rien."
-      s33: Rebouchez ensuite chaque trou.
+      s32: Cette semaine, creusez trois trous sur votre terrain.
+      s33: "Regardez ce qui arrête votre outil : la pierre, l'eau, ou rien."
+      s34: Rebouchez ensuite chaque trou.
 quiz:
   - id: q1
     kind: situation

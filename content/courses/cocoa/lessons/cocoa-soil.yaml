@@ -47,7 +47,7 @@ cards:
       s8: Installez le tas en dehors des cacaoyers.
       s9: Coupez les coques saines en petits morceaux.
       s10: "Écartez les cabosses pourries : leur maladie peut survivre dans le tas."
-      s11: Mélangez deux paniers de coques pour un panier de fientes de volaille.
+      s11: Mélangez deux paniers de coques avec un panier de fientes, les crottes de volaille.
       s12: Mouillez un peu, puis couvrez de feuilles de bananier.
   - id: turn
     kind: step

@@ -67,7 +67,9 @@ cards:
       s17: "Le gui est un autre ennemi : une plante, souvent à fleurs rouges."
       s18: Il s'accroche à une branche et boit sa sève.
       s19: Si vous arrachez seulement ses feuilles, il repousse.
-      s20: Depuis le sol, coupez la branche entre le gui et le tronc.
+      s20:
+        text: Depuis le sol, sans grimper, coupez la branche entre le gui et le tronc.
+        safety: true
       s21: Coupez à 20 cm de son attache, la longueur d'une main.
   - id: renew
     kind: step

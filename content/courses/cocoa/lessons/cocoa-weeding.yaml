@@ -60,7 +60,7 @@ cards:
       s16: Soulevez parfois la paille pour chercher les termites.
   - id: care
     kind: step
-    picture: smothered
+    picture: cocoa-planting/plantains
     sentences:
       s17: Les deux premières années, cultivez de l'arachide ou du soja entre les lignes.
       s18: Gardez le manioc et les plantes grimpantes loin des cacaoyers.
@@ -183,15 +183,15 @@ quiz:
     answer: b
     explanation: Voilà pourquoi la houe les coupe si facilement.
   - id: q9
-    kind: recall
-    card: mulch
-    prompt: Quel est le bon moment pour pailler ?
+    kind: situation
+    card: weed
+    prompt: L'herbe monte entre vos lignes. Que faites-vous ?
     options:
-      a: En pleine sécheresse.
-      b: Avant la fin des pluies.
-      c: Quand le plant fane.
+      a: Je racle tout à la houe.
+      b: Je la fauche et je la laisse au sol.
+      c: J'attends qu'elle cache les plants.
     answer: b
-    explanation: La paille retient l'eau qui est encore dans la terre.
+    explanation: Fauchée tôt, l'herbe couvre la terre sans gêner les plants.
   - id: q10
     kind: situation
     card: hoe
