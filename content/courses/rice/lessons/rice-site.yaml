@@ -183,7 +183,7 @@ quiz:
   - id: q10
     kind: recall
     card: task
-    prompt: Un carré fait 10 grands pas de côté. Quelle est sa surface ?
+    prompt: Un carré fait 10 m de côté. Quelle est sa surface ?
     options:
       a: Environ 100 m².
       b: Environ 40 m².
