@@ -1,0 +1,13 @@
+/**
+ * Faults that the browser stand-ins act out. Set them on `nukuDev` in the console, or before the
+ * page loads in a test:
+ *   packsUrl       where the pack functions are
+ *   diskBytes      the size of the phone's disk
+ *   failedReads    how many of the next storage reads throw
+ *   readDelayMs    how long the next storage read takes
+ *   isStorageFull  storage writes throw
+ *   fileDelayMs    how long finding a file takes
+ */
+export const controls = (globalThis.nukuDev ??= {});
+
+export const waitFor = (ms) => ms && new Promise((resolve) => setTimeout(resolve, ms));

@@ -1,0 +1,4 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const withBundleSettings = require('./plugins/withBundleSettings.cjs');
+
+module.exports = withBundleSettings(getDefaultConfig(__dirname));

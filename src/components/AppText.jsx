@@ -1,0 +1,24 @@
+import { StyleSheet, Text } from 'react-native';
+import { colors } from '../constants/colors.js';
+import { typeScale } from '../constants/typography.js';
+
+export default function AppText({ variant = 'body', color, isCentered, style, ...props }) {
+  return (
+    <Text
+      style={[
+        styles.text,
+        styles[variant],
+        isCentered && styles.centered,
+        color && { color },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { color: colors.text, flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

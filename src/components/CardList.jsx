@@ -1,0 +1,41 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../constants/colors.js';
+import { cardSurface, space } from '../constants/layout.js';
+import IconButton from './IconButton.jsx';
+
+const ADD_SIZE = 60;
+
+/** A virtualised list of records with ids. `add` is { label, onPress } for the round add button. */
+export default function CardList({ add, ...props }) {
+  const bottom = useSafeAreaInsets().bottom + space.lg;
+  return (
+    <View style={styles.frame}>
+      <FlatList
+        initialNumToRender={6}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: add ? bottom + ADD_SIZE + space.lg : bottom },
+        ]}
+        {...props}
+      />
+      {add && (
+        <IconButton
+          icon="add"
+          size={ADD_SIZE}
+          ground={colors.lime}
+          style={[styles.add, { bottom }]}
+          {...add}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { flexGrow: 1, padding: space.lg, gap: space.md },
+  add: { position: 'absolute', right: space.lg, boxShadow: cardSurface.boxShadow },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../constants/colors.js';
+import { space, target } from '../constants/layout.js';
+import AppText from './AppText.jsx';
+import Icon from './Icon.jsx';
+import IconButton from './IconButton.jsx';
+import Row from './Row.jsx';
+
+export default function Header({ title, isOnline, onBack }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Row style={[styles.header, { paddingTop: insets.top }]}>
+      <IconButton
+        icon="arrow-back"
+        label={t('common.back')}
+        size={target.large}
+        color={colors.lime}
+        onPress={onBack}
+      />
+      <AppText role="heading" variant="title" color={colors.lime} style={styles.title}>
+        {title}
+      </AppText>
+      {!isOnline && (
+        <View accessible role="img" aria-label={t('common.offline')}>
+          <Icon name="cloud-offline-outline" color={colors.onDark} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs, paddingRight: space.lg, backgroundColor: colors.forest },
+  title: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { tones } from '../constants/colors.js';
+import { radius, space } from '../constants/layout.js';
+import AppText from './AppText.jsx';
+import Button from './Button.jsx';
+import Icon from './Icon.jsx';
+import Row from './Row.jsx';
+
+/** A message within a screen. `action` is a Button's props. */
+export default function Notice({
+  title,
+  message,
+  tone = 'neutral',
+  icon = tones[tone].icon,
+  action,
+}) {
+  const { ground, ink } = tones[tone];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: ground }]}
+    >
+      <Row>
+        <Icon name={icon} color={ink} />
+        <View style={styles.words}>
+          {title && (
+            <AppText variant="label" color={ink}>
+              {title}
+            </AppText>
+          )}
+          {message && <AppText color={ink}>{message}</AppText>}
+        </View>
+      </Row>
+      {action && <Button variant="secondary" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: space.md, gap: space.sm, borderRadius: radius.card },
+  words: { flex: 1 },
+});

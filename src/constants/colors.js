@@ -1,0 +1,36 @@
+export const colors = {
+  forest: '#012b13',
+  forestLight: '#034d26',
+  lime: '#c8d94d',
+  limeDark: '#a8b940',
+  limePale: '#eff5c9',
+  page: '#f8faf5',
+  card: '#ffffff',
+  text: '#012b13',
+  muted: '#5a6b4d',
+  onDark: '#ffffff',
+  line: '#dde4d2',
+  outline: '#7d8c71',
+  error: '#d32f2f',
+  errorDark: '#a51f1f',
+  errorPale: '#fdecea',
+  success: '#2e7d32',
+  successDark: '#1b5e20',
+  successPale: '#e3f2e4',
+  warningDark: '#6d4400',
+  warningPale: '#fff1d0',
+  neutralPale: '#edf1e6',
+  blue: '#1559b7',
+  orange: '#b84a00',
+  purple: '#7b2fa3',
+  shadow: 'rgba(1, 43, 19, 0.12)',
+  scrim: 'rgba(1, 20, 9, 0.6)',
+};
+
+/** A ground, the ink that reads on it, and the icon that says the same without colour. */
+export const tones = {
+  neutral: { ground: colors.neutralPale, ink: colors.forestLight, icon: 'information-circle' },
+  success: { ground: colors.successPale, ink: colors.successDark, icon: 'checkmark-circle' },
+  warning: { ground: colors.warningPale, ink: colors.warningDark, icon: 'warning' },
+  error: { ground: colors.errorPale, ink: colors.errorDark, icon: 'alert-circle' },
+};

@@ -1,0 +1,1 @@
+export const TOPIC_ICONS = { rice: 'rice', cocoa: 'cocoa', market_gardening: 'nutrition' };

@@ -1,0 +1,29 @@
+import { StatusBar } from 'expo-status-bar';
+import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ServicesContext } from './hooks/useServices.js';
+import { createI18n } from './i18n/createI18n.js';
+import AppNavigator from './navigation/AppNavigator.jsx';
+import { createAppStore } from './store/createAppStore.js';
+
+/** The whole app as one component, running on the services that an entry point chose. */
+export function createApp(services) {
+  const store = createAppStore(services);
+  const i18n = createI18n();
+
+  return function Nuku() {
+    return (
+      <ServicesContext value={services}>
+        <Provider store={store}>
+          <I18nextProvider i18n={i18n}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar style="light" />
+              <AppNavigator />
+            </SafeAreaProvider>
+          </I18nextProvider>
+        </Provider>
+      </ServicesContext>
+    );
+  };
+}

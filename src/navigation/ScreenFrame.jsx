@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EmptyState from '../components/EmptyState.jsx';
+import Header from '../components/Header.jsx';
+import Loading from '../components/Loading.jsx';
+import Notice from '../components/Notice.jsx';
+import Screen from '../components/Screen.jsx';
+import { useIsOnline, useUnsavedChanges } from '../hooks/useDeviceState.js';
+import { useScreenModule } from '../hooks/useScreenModule.js';
+import CrashBoundary from './CrashBoundary.jsx';
+import ReadFailure from './ReadFailure.jsx';
+
+/** What every screen gets: its header, its code and data on first use, and room for the keyboard. */
+export default function ScreenFrame({ group, navigation, route }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const saving = useUnsavedChanges();
+  const { screens, hasFailed, retry } = useScreenModule(group);
+  const titleKey = group.titles[route.name];
+
+  const content = useMemo(() => {
+    const Content = screens?.[`${route.name}Screen`];
+    return Content && <Content navigation={navigation} route={route} />;
+  }, [screens, navigation, route]);
+
+  const renderCrash = (tryAgain) => (
+    <Screen>
+      <EmptyState
+        icon="construct-outline"
+        title={t('trouble.crashTitle')}
+        message={t('trouble.crashMessage')}
+        action={{
+          icon: 'home',
+          label: t('trouble.goHome'),
+          onPress() {
+            navigation.reset({ routes: [{ name: 'Home' }] });
+            tryAgain();
+          },
+        }}
+      />
+    </Screen>
+  );
+
+  return (
+    // Edge-to-edge Android no longer shrinks the window, so both platforms pad.
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      {titleKey && (
+        <Header title={t(titleKey)} isOnline={isOnline} onBack={() => navigation.goBack()} />
+      )}
+      <CrashBoundary renderFallback={renderCrash}>
+        {content ?? (hasFailed ? <ReadFailure onRetry={retry} /> : <Loading />)}
+      </CrashBoundary>
+      {saving.hasUnsavedChanges && (
+        <View style={{ paddingBottom: insets.bottom }}>
+          <Notice
+            tone="error"
+            message={t('trouble.unsaved')}
+            action={{ icon: 'refresh', label: t('common.retry'), onPress: saving.retry }}
+          />
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,0 +1,121 @@
+import { mapValues } from '../../utils/lists.js';
+import { decodeField, encodeField, fieldKeys, ROW_PREFIX } from './rows.js';
+
+const INDEX_KEY = 'nuku/index';
+const INDEX_FORMAT = 1;
+
+const sliceKeys = (name, fields = {}) =>
+  Object.entries(fields).flatMap(([field, layout]) => fieldKeys(`${name}/${field}`, layout));
+
+/**
+ * redux-persist's storage engine, over AsyncStorage. Changed rows are written under new keys, then
+ * one write of the index switches every slice to them, so a kill leaves the old state or the new.
+ * A slice that has not been read is never written.
+ */
+export function createGuardedStorage(storage, onWriteResult = () => {}) {
+  const saved = new Map();
+  const unsaved = new Map();
+  let indexRead;
+  let layouts;
+  let generation;
+  let writing = Promise.resolve();
+  let nextWrite;
+  let hasFailed = false;
+  let hasStrayRows = true;
+
+  async function readIndex() {
+    const text = await storage.getItem(INDEX_KEY);
+    const index =
+      text === null ? { format: INDEX_FORMAT, generation: 0, slices: {} } : JSON.parse(text);
+    if (index.format !== INDEX_FORMAT) throw new Error('The stored data has an unknown format.');
+    ({ generation, slices: layouts } = index);
+  }
+
+  async function removeUnusedRows(replaced) {
+    const keys = hasStrayRows ? await storage.getAllKeys() : replaced;
+    const used = new Set(
+      Object.entries(layouts).flatMap(([name, fields]) => sliceKeys(name, fields)),
+    );
+    const unused = keys.filter((key) => key.startsWith(ROW_PREFIX) && !used.has(key));
+    if (unused.length) await storage.multiRemove(unused);
+    hasStrayRows = false;
+  }
+
+  async function commit(states) {
+    generation += 1;
+    const slices = { ...layouts };
+    const rows = [];
+    for (const [name, state] of states) {
+      slices[name] = mapValues(state, (value, field) => {
+        const before = { saved: saved.get(name)[field], layout: layouts[name]?.[field] };
+        const encoded = encodeField({ path: `${name}/${field}`, value, generation, ...before });
+        rows.push(...encoded.rows);
+        return encoded.layout;
+      });
+    }
+    // A failed write of the index may have landed, so after one the index is always written.
+    if (!rows.length && !hasFailed) return [];
+    if (rows.length) await storage.multiSet(rows);
+    await storage.setItem(INDEX_KEY, JSON.stringify({ format: INDEX_FORMAT, generation, slices }));
+    const replaced = states.flatMap(([name]) => sliceKeys(name, layouts[name]));
+    layouts = slices;
+    return replaced;
+  }
+
+  async function writeUnsaved() {
+    nextWrite = undefined;
+    const states = [...unsaved];
+    try {
+      const replaced = await commit(states);
+      for (const [name, state] of states) {
+        saved.set(name, state);
+        if (unsaved.get(name) === state) unsaved.delete(name);
+      }
+      hasFailed = false;
+      if (replaced.length) await removeUnusedRows(replaced).catch(() => (hasStrayRows = true));
+    } catch (error) {
+      hasFailed = true;
+      hasStrayRows = true;
+      throw error;
+    } finally {
+      onWriteResult({ isSaved: !hasFailed });
+    }
+  }
+
+  /** Resolves once everything set so far is stored. What is set in one tick is one write. */
+  function flush() {
+    if (!nextWrite) {
+      nextWrite = writing.then(writeUnsaved);
+      writing = nextWrite.catch(() => {});
+    }
+    return nextWrite;
+  }
+
+  return {
+    flush,
+
+    async getItem(name) {
+      indexRead ??= readIndex().catch((error) => {
+        indexRead = undefined;
+        throw error;
+      });
+      await indexRead;
+      const fields = layouts[name];
+      const rows = fields && new Map(await storage.multiGet(sliceKeys(name, fields)));
+      const state =
+        fields &&
+        mapValues(fields, (layout, field) => decodeField(`${name}/${field}`, layout, rows));
+      saved.set(name, state ?? {});
+      return state;
+    },
+
+    async setItem(name, state) {
+      if (!saved.has(name)) throw new Error(`Refusing to write ${name}, which has not been read.`);
+      // redux-persist goes on changing the object that it hands over.
+      unsaved.set(name, { ...state });
+      flush();
+      // Failures reach the app through flush() and onWriteResult; redux-persist would only log them.
+      await writing;
+    },
+  };
+}
