@@ -53,6 +53,9 @@ cards:
       s10:
         text: Il en faut 2 kg pour 100 m², un carré de 10 grands pas de côté.
         safety: true
+      s33:
+        text: Pour un quart d'hectare, cela fait un sac.
+        safety: true
   - id: first-urea
     kind: step
     picture: three-doses
@@ -204,7 +207,7 @@ quiz:
     safety: true
     prompt: Qui vous donne la bonne dose d'engrais pour votre zone ?
     options:
-      a: Le transporteur.
+      a: Le vendeur du marché.
       b: Un cultivateur d'une autre région.
       c: Le conseiller agricole.
     answer: c

@@ -61,6 +61,7 @@ cards:
       s17: Planer, c'est rendre le casier bien plat.
       s18: Faites entrer 2 à 5 cm d'eau, au plus trois doigts.
       s19: Avec une planche, tirez la boue des bosses vers les creux.
+      s34: Laissez de la bonne terre sur les bosses, sans racler jusqu'au sol dur.
       s20: C'est fini quand la même eau mince couvre tout le sol.
   - id: upland
     kind: step
@@ -76,6 +77,7 @@ cards:
       s24: L'erreur, c'est de monter les diguettes avec des herbes et de la terre molle.
       s25: Sans tassement ni encoche, le premier orage les emporte.
       s26: Piétinez chaque couche de terre.
+      s35: Et plus la pente est forte, plus vos casiers doivent être petits.
   - id: recap
     kind: recap
     picture: basins

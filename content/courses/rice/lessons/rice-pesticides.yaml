@@ -23,6 +23,7 @@ pictures:
   keep-out: Une rizière fermée par une corde, avec une famille et ses moutons qui attendent loin derrière.
   rinse: Des mains gantées rincent un bidon dans un pulvérisateur, avec le nombre 3, puis percent le bidon.
   first-aid: Trois gestes à la suite, laver un bras au savon, rincer un œil près du nombre 15, puis rejoindre un centre de santé avec l'étiquette.
+  side-position: Un adulte couche sur le côté une personne sans connaissance, près d'un verre de lait et d'une bouteille d'huile rouge barrés d'une croix.
   person-scarf: Un adulte en manches courtes et sandales, un foulard sur la bouche.
   person-covered: Un adulte en manches longues, avec pantalon, bottes, gants, lunettes et masque.
   person-boots: Un adulte en manches longues et bottes, les mains et le visage nus.
@@ -65,6 +66,9 @@ cards:
         safety: true
       s9:
         text: Ajoutez des gants pour produits chimiques, des lunettes et le masque indiqué sur l'étiquette.
+        safety: true
+      s34:
+        text: Un foulard ne suffit pas.
         safety: true
       s10:
         text: Enfants, femmes enceintes ou allaitantes ne touchent ni le produit, ni ces habits.
@@ -115,11 +119,11 @@ cards:
         text: "Maux de tête, vertiges, sueurs, bave, vomissements ou souffle court : vite au centre de santé."
         safety: true
       s22:
-        text: Emportez l'étiquette, et sans transport, appelez le 118.
+        text: Emportez l'étiquette et, faute de transport, appelez le 118.
         safety: true
   - id: mistake
     kind: mistake
-    picture: first-aid
+    picture: side-position
     sentences:
       s23:
         text: Si quelqu'un avale du produit, ne le faites pas vomir.

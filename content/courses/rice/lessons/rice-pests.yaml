@@ -196,11 +196,11 @@ quiz:
     explanation: Ce moucheron attaque surtout le riz tardif ou trop nourri en urée.
   - id: q10
     kind: recall
-    card: task
-    prompt: Quand allez-vous regarder vos touffes de près ?
+    card: birds
+    prompt: Quand commencez-vous à garder le champ contre les oiseaux ?
     options:
-      a: Une fois par mois.
-      b: Toutes les semaines.
-      c: Seulement quand les épis sortent.
+      a: Quand le grain est dur.
+      b: Dès que le grain est en lait.
+      c: Seulement la veille de la récolte.
     answer: b
-    explanation: Une visite par semaine permet de voir une attaque à son début.
+    explanation: Les oiseaux vident déjà les grains en lait, bien avant la récolte.

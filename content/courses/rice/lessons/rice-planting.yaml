@@ -53,6 +53,7 @@ cards:
       s12: Repiquez le jour même de l'arrachage, en gardant les plants mouillés, à l'ombre.
       s13: Mettez 2 à 3 plants ensemble, pour former une touffe.
       s14: Enfoncez-les de 2 à 3 cm, jusqu'au premier pli du doigt.
+      s33: Si les plants ont vieilli, ajoutez un plant par touffe pour chaque semaine de retard.
   - id: direct
     kind: step
     picture: seed-hole
@@ -76,6 +77,8 @@ cards:
       s23: L'erreur, c'est d'enfoncer une grosse poignée de plants tout au fond de la boue.
       s24: Trop nombreux, ils se disputent la nourriture.
       s25: Trop profonds, ils font peu de nouvelles tiges.
+      s34: La méthode intensive, à un seul plant, demande des plants très jeunes et une eau maîtrisée.
+      s35: Essayez-la d'abord sur un casier, avec votre conseiller.
   - id: recap
     kind: recap
     picture: knotted-line
