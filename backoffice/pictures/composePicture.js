@@ -1,0 +1,47 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { drawLabel } from './drawLabel.js';
+import { readParts } from './readParts.js';
+import {
+  listElements,
+  listReferences,
+  namingFile,
+  parseSvg,
+  readAttributes,
+} from './svgDocument.js';
+
+function inlineParts(root, parts) {
+  const defs = parseSvg('<defs/>');
+  const known = new Set();
+  const include = (element) => {
+    for (const child of listElements(element)) known.add(child.getAttribute('id'));
+    for (const id of listReferences(element)) {
+      if (known.has(id)) continue;
+      if (!parts.has(id)) throw new Error(`there is no part #${id}`);
+      include(defs.appendChild(parts.get(id).element.cloneNode(true)));
+    }
+  };
+  include(root);
+  root.insertBefore(defs, root.firstChild);
+}
+
+/** Makes SVG source stand alone: the parts that it uses are inlined and its labels outlined. */
+export function composeSource(source, parts) {
+  const root = parseSvg(source);
+  inlineParts(root, parts);
+  for (const element of listElements(root)) {
+    if (element.tagName === 'text')
+      throw new Error('<text> is not allowed; write numbers and units with <label>');
+    if (element.tagName === 'label') {
+      const outline = parseSvg(drawLabel(element.textContent, readAttributes(element)));
+      element.parentNode.replaceChild(outline, element);
+    }
+  }
+  return root.toString();
+}
+
+export function composePicture(contentDir, ref) {
+  const file = join(contentDir, 'pictures', `${ref}.svg`);
+  const parts = readParts(contentDir);
+  return namingFile(file, () => composeSource(readFileSync(file, 'utf8'), parts));
+}

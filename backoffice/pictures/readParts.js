@@ -1,0 +1,35 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { namingFile, parseSvg } from './svgDocument.js';
+
+// A build composes hundreds of pictures from the same kit, so each file is parsed once.
+const parsed = new Map();
+
+function readPartFile(file) {
+  const source = readFileSync(file, 'utf8');
+  if (parsed.get(file)?.source !== source) {
+    const elements = Array.from(parseSvg(source).childNodes).filter((node) =>
+      node.getAttribute?.('id'),
+    );
+    parsed.set(file, { source, elements });
+  }
+  return parsed.get(file).elements;
+}
+
+/** Maps the id of each top-level element of pictures/parts/*.svg to { element, group }. */
+export function readParts(contentDir) {
+  const directory = join(contentDir, 'pictures', 'parts');
+  const names = existsSync(directory) ? readdirSync(directory).sort() : [];
+  const parts = new Map();
+  for (const name of names.filter((entry) => entry.endsWith('.svg'))) {
+    const file = join(directory, name);
+    namingFile(file, () => {
+      for (const element of readPartFile(file)) {
+        const id = element.getAttribute('id');
+        if (parts.has(id)) throw new Error(`the part #${id} is defined twice`);
+        parts.set(id, { element, group: name.slice(0, -4) });
+      }
+    });
+  }
+  return parts;
+}
