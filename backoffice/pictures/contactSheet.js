@@ -22,7 +22,7 @@ function framePart(id, element) {
   const unit = Math.max(width / 4, height / 3) * 1.08;
   return wrap(
     [x + width / 2 - unit * 2, y + height / 2 - unit * 1.5, unit * 4, unit * 3].join(' '),
-    `<use href="#${id}"/><circle r="${unit / 32}" fill="#f0f"/>`,
+    `<use href="#${id}" color="#e8832a"/><circle r="${unit / 32}" fill="#f0f"/>`,
   ).replace('<svg', '<svg width="400" height="300"');
 }
 
