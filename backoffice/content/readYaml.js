@@ -1,0 +1,83 @@
+import { isUtf8 } from 'node:buffer';
+import fs from 'node:fs';
+import { isMap, isSeq, LineCounter, parseDocument } from 'yaml';
+import { ValidationError } from 'yup';
+
+const MAX_BYTES = 2_000_000;
+const HINTS = {
+  BLOCK_AS_IMPLICIT_KEY: 'Check the indentation, and put quotes round a text that holds a colon.',
+  DUPLICATE_KEY: 'This key is already used above.',
+};
+
+/** The line of the deepest part of `keys` that the document has. */
+function findLine(document, lineCounter, keys) {
+  let node = document.contents;
+  let offset = 0;
+  for (const key of keys) {
+    const pair = isMap(node) && node.items.find((item) => String(item.key) === String(key));
+    const start = isSeq(node) ? node.items[key] : pair?.key;
+    if (!start) break;
+    offset = start.range[0];
+    node = pair ? pair.value : start;
+  }
+  return lineCounter.linePos(offset).line;
+}
+
+const splitYupPath = (text = '') =>
+  [...text.matchAll(/\["(.+?)"\]|[^.[\]]+/g)].map(([plain, quoted]) => quoted ?? plain);
+
+/** Yup reorders the keys that it casts, and the order of sentences matters. */
+function inWrittenOrder(value, written) {
+  if (Array.isArray(value)) return value.map((item, i) => inWrittenOrder(item, written?.[i]));
+  if (value?.constructor !== Object || written?.constructor !== Object) return value;
+  const keys = Object.keys({ ...written, ...value }).filter((key) => key in value);
+  return Object.fromEntries(keys.map((key) => [key, inWrittenOrder(value[key], written[key])]));
+}
+
+function refuse(file, message) {
+  const faultAt = (keys, text) => ({ file, line: 1, message: text });
+  return { file, faults: [faultAt([], message)], faultAt };
+}
+
+/**
+ * Reads a YAML file into `{ file, data, document, faults, faultAt(keys, message) }`. `data` is
+ * undefined when there are faults. With a Yup schema every value is read as text and the schema
+ * casts it, so that an option written `1.50` or `no` stays as typed.
+ */
+export function readYaml(file, schema) {
+  const size = fs.statSync(file, { throwIfNoEntry: false })?.size;
+  if (size === undefined) return refuse(file, 'This file is missing.');
+  if (size > MAX_BYTES) return refuse(file, `This file is over ${MAX_BYTES / 1e6} MB.`);
+  const bytes = fs.readFileSync(file);
+  if (!isUtf8(bytes)) return refuse(file, 'Save this file with the UTF-8 encoding.');
+
+  const lineCounter = new LineCounter();
+  const document = parseDocument(new TextDecoder().decode(bytes), {
+    lineCounter,
+    prettyErrors: false,
+    schema: schema ? 'failsafe' : 'core',
+  });
+  const faultAt = (keys, message) => ({
+    file,
+    line: findLine(document, lineCounter, keys),
+    message,
+  });
+  const source = { file, document, faultAt };
+
+  // Errors after the first are mostly its echoes.
+  const [syntaxError] = document.errors;
+  if (syntaxError) {
+    const { line } = lineCounter.linePos(syntaxError.pos[0]);
+    const message = HINTS[syntaxError.code] ?? syntaxError.message;
+    return { ...source, faults: [{ file, line, message }] };
+  }
+  try {
+    const written = document.toJS() || {};
+    const data = schema ? schema.validateSync(written, { abortEarly: false }) : written;
+    return { ...source, data: inWrittenOrder(data, written), faults: [] };
+  } catch (error) {
+    const problems = ValidationError.isError(error) ? error.inner : [error];
+    const faults = problems.map(({ path, message }) => faultAt(splitYupPath(path), message));
+    return { ...source, faults: faults.sort((a, b) => a.line - b.line) };
+  }
+}
