@@ -6,6 +6,7 @@ review:
     - Sowing in November or December for about six months in the nursery.
     - Covering the bean with 1 to 2 cm of soil.
     - How much light the roof should let through.
+    - The loss of one bag in ten for one dead plant in ten is an illustration, not a measured figure.
 references:
   - CNRA, Bien cultiver le cacaoyer en Côte d'Ivoire (copy). https://vdoc.tips/fiche-technique-cacao-pdf.html
   - Harvest Money (Uganda), article on growing cocoa. https://harvestmoney.co.ug/?p=23770
@@ -22,6 +23,7 @@ pictures:
   bean-broad-down: Un sachet en coupe, avec une fève juste sous la surface, le gros bout en bas.
   bean-tip-down: Un sachet en coupe, avec une fève juste sous la surface, la pointe en bas.
   bean-deep: Un sachet en coupe, avec une fève tout au fond, le gros bout en bas.
+  six-months: Une main sème une fève en sachet sous le soleil, puis six lunes numérotées mènent à un plant solide mis en terre sous la pluie.
 cards:
   - id: weak
     kind: problem
@@ -32,9 +34,9 @@ cards:
       s3: Tout se joue à la pépinière, là où vous élevez vos jeunes plants.
   - id: time
     kind: why
-    picture: ready
+    picture: six-months
     sentences:
-      s4: Chaque plant perdu, c'est une place qui donnera ses cabosses un an plus tard.
+      s4: Un plant mort sur dix, c'est un sac sur dix en moins aux premières récoltes.
       s5: Il faut environ six mois pour faire un plant solide.
       s6: Semez donc en novembre ou décembre, pour planter en mai ou juin.
   - id: shelter
@@ -44,13 +46,14 @@ cards:
       s7: Choisissez un endroit plat, jamais inondé, loin des cacaoyers malades.
       s8: Il faut de l'eau tout près, toute l'année.
       s9: Prévoyez 65 m² par hectare à planter, soit huit grands pas sur huit.
-      s10: Pour un quart d'hectare, quatre pas sur quatre suffisent.
+      s10: Pour planter un quart d'hectare, quatre grands pas sur quatre suffisent.
       s11: Clôturez, puis posez un toit de palmes à 2 m, au-dessus de votre tête.
   - id: bags
     kind: step
     picture: bag
     sentences:
       s12: Prenez des sachets d'au moins 15 cm sur 25, hauts comme un avant-bras.
+      s33: "Les petits sachets d'eau à boire sont trop courts : la racine s'y enroule."
       s13: Percez leur moitié basse, pour laisser sortir l'eau.
       s14: Remplissez-les de terre noire tamisée.
   - id: sow
@@ -66,13 +69,14 @@ cards:
     sentences:
       s18: Arrosez chaque jour pendant quinze jours, puis un jour sur deux.
       s19: Pendant l'harmattan, touchez la terre chaque jour, et arrosez si elle est sèche.
+      s34: Mouillez la terre sans la noyer, sinon les racines pourrissent.
       s20: Arrachez l'herbe à la main et sortez les plants malades.
       s21: Soulevez parfois les sachets, pour empêcher les racines d'entrer dans le sol.
   - id: harden
     kind: mistake
     picture: ready
     sentences:
-      s22: L'erreur, c'est de passer d'un coup de l'ombre au champ.
+      s22: "L'erreur, c'est de sortir d'un coup les plants de l'ombre : le soleil les brûle."
       s23: Un mois avant de planter, retirez peu à peu des palmes du toit.
       s24: Un bon plant atteint 60 cm, un peu plus que votre genou.
       s25: Sa tige est grosse comme un stylo.
@@ -131,7 +135,7 @@ quiz:
       b: Je la couche à plat.
       c: Je la pousse tout au fond.
     answer: b
-    explanation: Couchée à plat, la fève germe bien.
+    explanation: Couchée à plat, la fève ne risque pas d'être à l'envers.
   - id: q5
     kind: situation
     card: bags
@@ -151,7 +155,7 @@ quiz:
       b: J'attends demain.
       c: J'enlève le toit de palmes.
     answer: a
-    explanation: Pendant l'harmattan, il faut parfois arroser chaque jour.
+    explanation: L'harmattan sèche vite les sachets. Il faut parfois arroser chaque jour.
   - id: q7
     kind: situation
     card: harden
@@ -183,12 +187,12 @@ quiz:
     answer: c
     explanation: La terre noire nourrit le plant et laisse descendre sa racine.
   - id: q10
-    kind: recall
+    kind: situation
     card: harden
-    prompt: Quelle est la grosseur de tige d'un plant prêt ?
+    prompt: Vous triez vos plants de six mois. Lequel est prêt pour le champ ?
     options:
-      a: Comme une allumette.
-      b: Comme un fil.
-      c: Comme un stylo.
+      a: Le plus haut, à la tige toute fine.
+      b: Le petit, à deux feuilles.
+      c: Celui à la tige grosse comme un stylo.
     answer: c
-    explanation: À six mois, un bon plant a la tige grosse comme un stylo.
+    explanation: Avec une tige grosse comme un stylo, le plant tient bien au champ.

@@ -5,6 +5,8 @@ review:
   toConfirm:
     - The official spacing; the lesson teaches 3 m by 2.5 m.
     - Holes 40 cm wide, long and deep.
+    - A basin 5 cm deep round the plant, from a Cameroonian guide.
+    - The loss of nearly one bag in ten for one gap in ten is an illustration, not a measured figure.
 references:
   - "Cocoa trees agroforests replanting in Togo: what appropriate agroecosystems? (International Journal of Development Research). https://journalijdr.com./node/1225"
   - Ministère de l'Agriculture, de l'Élevage et du Développement rural, Association simultanée de bananiers plantains et de cacaoyers (unofficial mirror; country not stated). https://4711.kinbnakehk.tech/contenupartie/affichage1/id/109
@@ -21,6 +23,7 @@ pictures:
   collar-level: Un plant en terre vu en coupe, le haut de sa motte au niveau du sol.
   collar-deep: Un plant en terre vu en coupe, sa motte très basse et sa tige enterrée jusqu'aux feuilles.
   collar-high: Un plant en terre vu en coupe, la moitié de sa motte au-dessus du sol.
+  full-rows: Dix cacaoyers en deux lignes complètes donnent dix sacs, au-dessus des mêmes lignes avec une place vide, qui donnent neuf sacs.
 cards:
   - id: crowded
     kind: problem
@@ -31,7 +34,7 @@ cards:
       s3: Dans les vides, c'est l'herbe qui gagne.
   - id: rows
     kind: why
-    picture: plantains
+    picture: full-rows
     sentences:
       s4: En lignes, un hectare porte environ 1 320 cacaoyers.
       s5: Un quart d'hectare en porte 330.
@@ -41,10 +44,10 @@ cards:
     picture: grid
     sentences:
       s7: Piqueter, c'est marquer chaque place avec un piquet.
-      s8: "Coupez deux perches : une de 3 m, une de deux mètres et demi."
+      s8: "Coupez deux perches : une de trois mètres, une de deux mètres et demi."
       s9: Tendez une corde en travers de la pente.
-      s10: Entre les lignes, laissez la grande perche, soit trois grands pas.
-      s11: Entre les piquets, laissez la petite, soit deux pas et demi.
+      s10: "Entre deux lignes, mesurez avec la grande perche : cela fait trois grands pas."
+      s11: "Sur la ligne, mesurez avec la petite : cela fait deux grands pas et demi."
   - id: shade
     kind: step
     picture: plantains
@@ -56,7 +59,8 @@ cards:
     kind: step
     picture: hole
     sentences:
-      s15: Creusez des trous de 40 cm en tous sens, du coude au bout des doigts.
+      s15: Un ou deux mois avant de planter, creusez un trou à chaque piquet.
+      s34: Faites-le large et profond de 40 cm, comme du coude au bout des doigts.
       s16: Gardez à part la terre noire du dessus, et ajoutez-y du compost mûr.
       s17: Attendez mai ou juin pour planter, quand les pluies sont bien installées.
       s18: La veille, arrosez bien les sachets.
@@ -69,6 +73,8 @@ cards:
       s21: Posez le plant bien droit dans le trou.
       s22: Le collet, là où la tige devient racine, reste au niveau du sol.
       s23: Mettez la terre noire autour des racines, puis tassez avec les mains.
+      s35: Autour du plant, formez une cuvette de 5 cm, trois doigts, pour garder la pluie.
+      s36: Sur une terre lourde et mouillée, ne faites pas de cuvette.
   - id: plastic
     kind: mistake
     picture: bag-left
@@ -101,7 +107,7 @@ quiz:
       b: J'en plante la moitié.
       c: J'attends les pluies régulières.
     answer: c
-    explanation: Plantez en mai ou juin, quand la terre reste mouillée.
+    explanation: Après une seule averse, la terre sèche et les plants meurent. Attendez mai ou juin.
   - id: q2
     kind: recall
     card: peg
@@ -121,7 +127,7 @@ quiz:
       b: Dans le sens de la pente.
       c: Au hasard, à l'œil.
     answer: a
-    explanation: En travers de la pente, les lignes freinent l'eau.
+    explanation: En travers de la pente, les lignes freinent l'eau et retiennent la terre.
   - id: q4
     kind: situation
     card: plant
@@ -185,10 +191,10 @@ quiz:
   - id: q10
     kind: situation
     card: crowded
-    prompt: Un voisin plante ses cacaoyers très serrés. Que risque-t-il ?
+    prompt: Un voisin plante ses cacaoyers très serrés. Qu'obtiendra-t-il ?
     options:
       a: Beaucoup de cabosses pourries.
-      b: Des arbres trop bas.
-      c: Trop de soleil au sol.
+      b: Une plus grosse récolte.
+      c: Des arbres plus solides.
     answer: a
     explanation: Trop serrés, les arbres filent en hauteur et leurs cabosses pourrissent.

@@ -5,6 +5,7 @@ review:
   toConfirm:
     - Where, when and at what price UTCC supplies hybrid pods.
     - How far the hybrids on offer tolerate swollen shoot.
+    - Ordering pods in August.
 references:
   - CNRA, Bien cultiver le cacaoyer en Côte d'Ivoire (copy). https://vdoc.tips/fiche-technique-cacao-pdf.html
   - "Togo First, PASA: quel impact sur la filière café-cacao ? https://togofirst.com/fr/agro/1706-5740-pasa-quel-impact-sur-la-filiere-cafe-cacao"
@@ -22,6 +23,7 @@ pictures:
   beans-plump: Trois fèves fraîches, bombées et entières, dans une paume.
   beans-flat: Trois fèves fraîches, minces et plates, dans une paume.
   beans-sprouted: Trois fèves fraîches d'où sort une longue racine blanche, dans une paume.
+  own-seed: Une flèche marquée d'une croix part de la cabosse d'un beau cacaoyer très chargé et mène à trois cacaoyers inégaux, presque sans cabosses.
 cards:
   - id: uneven
     kind: problem
@@ -34,7 +36,7 @@ cards:
     kind: why
     picture: sacks
     sentences:
-      s4: Les chercheurs croisent des cacaoyers bien choisis pour obtenir des hybrides.
+      s4: Un hybride est un cacaoyer né de deux parents bien choisis par les chercheurs.
       s5: Là où vous récoltez deux sacs, des hybrides bien entretenus peuvent en donner trois.
       s6: Certains supportent mieux le swollen shoot, la maladie qui gonfle les rameaux.
       s7: Mais ils peuvent quand même l'attraper.
@@ -59,6 +61,7 @@ cards:
     sentences:
       s15: Remplissez vos sachets de terre avant d'aller chercher les cabosses.
       s16: Semez dans les deux jours après la cueillette.
+      s33: Ne gardez jamais une cabosse de semence plus d'une semaine.
       s17: Dès qu'une cabosse est ouverte, semez ses fèves.
       s18: "Ne les séchez pas : une fève séchée ne germe plus."
   - id: sort
@@ -70,7 +73,7 @@ cards:
       s21: Écartez les fèves plates, coupées ou déjà germées.
   - id: neighbour
     kind: mistake
-    picture: uneven
+    picture: own-seed
     sentences:
       s22: L'erreur courante, c'est de semer les belles cabosses du voisin, ou les vôtres.
       s23: Même cueillies sur un bel hybride, elles donnent des arbres inégaux.
@@ -113,7 +116,7 @@ quiz:
     answer: a
     explanation: Semez les fèves pleines. Écartez les plates et celles déjà germées.
   - id: q3
-    kind: situation
+    kind: recall
     card: count
     prompt: Vous voulez planter un quart d'hectare. Combien de cabosses commandez-vous ?
     options:
@@ -171,7 +174,7 @@ quiz:
       b: Des arbres inégaux.
       c: Des arbres encore meilleurs.
     answer: b
-    explanation: Les fèves d'un hybride donnent des arbres différents de lui.
+    explanation: Les fèves d'un hybride donnent des arbres qui ne lui ressemblent pas.
   - id: q9
     kind: recall
     card: gain

@@ -22,6 +22,7 @@ pictures:
   pit-deep: Un trou vu en coupe, avec de la terre brune jusqu'au fond.
   pit-rock: Un trou vu en coupe, arrêté à mi-profondeur par une épaisse dalle de pierre rouge.
   pit-water: Un trou vu en coupe, à moitié rempli d'eau.
+  rainy-months: Douze cases numérotées entourent un cacaoyer bien vert, neuf avec un nuage de pluie et trois qui se suivent avec un soleil.
 cards:
   - id: hidden
     kind: problem
@@ -39,10 +40,11 @@ cards:
       s6: Sur un mauvais terrain, vous risquez cinq ans de travail sans remplir un sac.
   - id: rain
     kind: step
-    picture: fallow
+    picture: rainy-months
     sentences:
       s7: "Le cacaoyer veut beaucoup de pluie : au moins 1 200 millimètres par an."
-      s8: Il supporte trois mois secs au plus.
+      s35: Si toute cette eau restait au sol, elle vous arriverait à la poitrine.
+      s8: Il ne supporte pas plus de trois mois secs.
       s9: L'ouest des Plateaux lui convient, comme Kloto, Agou ou Wawa.
       s10: Ailleurs, voyez le conseiller agricole avant de dépenser.
   - id: fallow
@@ -58,15 +60,15 @@ cards:
     kind: step
     picture: pit
     sentences:
-      s16: Creusez jusqu'à 1 m, la hauteur de votre ceinture.
+      s16: Avant de décider, creusez un trou d'un mètre, profond jusqu'à votre ceinture.
       s17: Faites 5 à 8 trous par hectare.
-      s18: "Sur un petit champ, faites trois trous : en haut, au milieu et en bas."
+      s18: "Sur un quart d'hectare, faites trois trous : en haut, au milieu et en bas."
   - id: read
     kind: step
     picture: soils
     sentences:
-      s19: Une bonne terre se laisse creuser jusqu'au fond, et continue dessous.
-      s20: Refusez les gravillons épais et la cuirasse, cette pierre rouge très dure.
+      s19: Dans une bonne terre, votre outil s'enfonce encore au fond du trou.
+      s20: Refusez une couche épaisse de gravier, ou la cuirasse, cette pierre rouge très dure.
       s21: Refusez aussi l'endroit où l'eau reste dans le trou.
       s22: Une terre grise tachée de rouille montre que l'eau y dort pendant les pluies.
   - id: fire
@@ -131,9 +133,9 @@ quiz:
     options:
       a: Jusqu'au genou.
       b: Jusqu'à la ceinture.
-      c: Jusqu'en haut du pied.
+      c: Jusqu'à la cheville.
     answer: b
-    explanation: Il faut plus de 1 m de bonne terre.
+    explanation: La grande racine a besoin de plus d'un mètre de bonne terre.
   - id: q5
     kind: situation
     card: read
