@@ -22,6 +22,7 @@ pictures:
   cut-clean: Un tronc de cacaoyer avec une petite coupe lisse, au ras de l'écorce.
   cut-stub: Un tronc de cacaoyer d'où dépasse un long bout de pousse coupée.
   cut-torn: Un tronc de cacaoyer avec une longue bande d'écorce partie sous la coupe.
+  tools: Sous un premier nuage de pluie, un planteur debout au sol avec une scie à long manche et un sécateur porte une coche, à côté d'un adulte grimpé dans un cacaoyer, marqué d'une croix.
 cards:
   - id: tangled
     kind: problem
@@ -43,24 +44,27 @@ cards:
     sentences:
       s7: Formez l'arbre pendant ses trois premières années.
       s8: Gardez un seul tronc, avec 3 à 5 grosses branches.
-      s9: Elles doivent partir entre un mètre et demi et deux mètres, vers votre tête.
+      s9: "Elles partent du tronc vers la hauteur de votre tête : c'est la fourche."
+      s36: La bonne fourche est entre un mètre et demi et deux mètres du sol.
       s10: Si cette fourche est trop basse, laissez monter une pousse forte pour la remplacer.
   - id: suckers
     kind: step
     picture: sucker
     sentences:
       s11: Le gourmand est une pousse qui monte tout droit sur le tronc.
-      s12: Il prend la sève des cabosses.
+      s12: Il prend la sève, la nourriture dont les cabosses ont besoin.
       s13: Coupez-le encore tendre, au ras du tronc, sans déchirer l'écorce.
       s14: Si vous laissez un bout, il repousse en bouquet.
+      s38: "Ne raclez pas le tronc : c'est là que sortent les fleurs."
       s15: Repassez souvent pendant les pluies.
   - id: season
     kind: step
-    picture: branches
+    picture: tools
     sentences:
-      s16: Faites la grande taille après la grande récolte, en mars ou avril.
+      s16: Faites la grande taille en mars ou avril, après la récolte et avant les fleurs.
       s17: Si les arbres ont encore soif, attendez le retour des pluies.
-      s18: Prenez un sécateur et une scie à long manche, propres et bien aiguisés.
+      s18: Prenez un sécateur, ces gros ciseaux à branches, et une scie à long manche.
+      s37: Gardez-les propres et bien aiguisés.
       s19:
         text: Travaillez depuis le sol, sans grimper, et éloignez les enfants.
         safety: true
@@ -69,9 +73,9 @@ cards:
     picture: branches
     sentences:
       s20: Enlevez d'abord le bois mort ou malade.
-      s21: Coupez ensuite les rameaux qui pendent, qui rentrent ou qui s'emmêlent.
+      s21: Coupez ensuite les petites branches qui pendent, s'emmêlent ou poussent vers l'intérieur.
       s22: Entaillez une grosse branche par-dessous, avant de la scier par-dessus.
-      s23: Limitez la hauteur à 3 ou 4 m, environ deux fois votre taille.
+      s23: Gardez l'arbre à 3 ou 4 m, deux fois la hauteur d'un adulte.
       s24: Abaissez un vieil arbre peu à peu, sur deux ou trois ans.
   - id: roof
     kind: mistake
@@ -126,7 +130,7 @@ quiz:
       b: { text: Cette coupe., picture: cut-torn }
       c: { text: Cette coupe., picture: cut-clean }
     answer: c
-    explanation: Coupez au ras du tronc, sans laisser de bout ni déchirer l'écorce.
+    explanation: Un bout laissé repousse en bouquet, et une écorce déchirée guérit mal.
   - id: q4
     kind: recall
     card: season
@@ -136,7 +140,7 @@ quiz:
       b: Au retour des pluies.
       c: Au milieu de la récolte.
     answer: b
-    explanation: Taillez en mars ou avril, après la grande récolte.
+    explanation: En mars ou avril, la récolte est finie et la pluie aide l'arbre à repartir.
   - id: q5
     kind: situation
     card: order
@@ -146,7 +150,7 @@ quiz:
       b: Les branches du sommet.
       c: Les plus grosses branches.
     answer: a
-    explanation: Le bois mort ou malade part toujours en premier.
+    explanation: Le bois mort ne produit rien, et il peut garder des maladies.
   - id: q6
     kind: situation
     card: season

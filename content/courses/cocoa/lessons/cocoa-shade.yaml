@@ -6,6 +6,8 @@ review:
     - About 20 shade trees a hectare, an Ivorian figure.
     - Thinning plantains around years 3 to 4.
     - The tree species to recommend in each zone.
+    - Three or four stops in ten under a crown as the field check for a third of shade.
+    - Three quarters shade in the first year, from a single one-year study.
 references:
   - "Cocoa trees agroforests replanting in Togo: what appropriate agroecosystems? (International Journal of Development Research). https://journalijdr.com./node/1225"
   - News report of Blaser and Six's shade study (copy); see also World Cocoa Foundation, Optimizing cocoa agroforests. https://akhbarelmi.ir/26879
@@ -23,6 +25,7 @@ pictures:
   shade-light: Une rangée de cacaoyers sous deux grands arbres espacés, qui en couvrent un tiers.
   shade-dense: Une rangée de cacaoyers sous six grands arbres serrés, qui la couvrent tout entière.
   shade-none: Une rangée de cacaoyers sous le ciel, sans aucun grand arbre.
+  felling: Un grand arbre avec un feu à son pied, entre des souches et des cacaoyers desséchés, porte une croix, à côté d'un grand arbre vivant sur des cacaoyers verts, coché.
 cards:
   - id: extremes
     kind: problem
@@ -53,13 +56,14 @@ cards:
       s11: Le cacaoyer adulte préfère une ombre légère et bien répartie.
       s12: Les grands arbres doivent couvrir environ un tiers du champ.
       s13: Comptez vingt arbres par hectare, ou cinq pour un quart d'hectare.
-      s14: Plantez-les dès le début, à 22 m les uns des autres, soit vingt-deux grands pas.
+      s14: Plantez-les dès le début, pour qu'ils prennent la suite des bananiers.
+      s37: Laissez entre eux 22 m, soit vingt-deux grands pas.
   - id: species
     kind: step
     picture: species
     sentences:
       s15: Mélangez au moins cinq sortes d'arbres.
-      s16: Le gliricidia et l'albizia enrichissent le sol.
+      s16: Deux arbres, le gliricidia et l'albizia, enrichissent le sol.
       s17: Le fraké et l'iroko donnent du bois, l'avocatier et l'oranger des fruits.
       s18: Ne plantez ni colatier, ni fromager, ni baobab.
       s19: Ils abritent des maladies ou des insectes du cacaoyer.
@@ -71,10 +75,11 @@ cards:
       s21: Arrêtez-vous à dix endroits bien répartis, et levez les yeux.
       s22: Quand un grand arbre vous couvre, mettez un caillou dans votre poche.
       s23: Avec trois ou quatre cailloux à la fin, votre ombre est bonne.
-      s24: Avec moins, il manque de l'ombre, et avec plus, il y en a trop.
+      s24: Avec moins de trois cailloux, il manque de l'ombre.
+      s36: "Avec beaucoup plus, le champ est sans doute trop sombre : montrez-le au conseiller."
   - id: felling
     kind: mistake
-    picture: extremes
+    picture: felling
     sentences:
       s25: Certains coupent toute l'ombre pour récolter plus, et leurs cacaoyers s'épuisent.
       s26: Ne tuez jamais un arbre par le feu.
@@ -107,7 +112,7 @@ quiz:
       b: { text: Cet ombrage., picture: shade-light }
       c: { text: Cet ombrage., picture: shade-none }
     answer: b
-    explanation: Les grands arbres doivent couvrir environ un tiers du champ.
+    explanation: Avec un tiers d'ombre, les cacaoyers sont protégés et la récolte ne baisse pas.
   - id: q2
     kind: situation
     card: young
@@ -117,7 +122,7 @@ quiz:
       b: Beaucoup d'ombre.
       c: Une ombre très légère.
     answer: b
-    explanation: La première année, il faut leur cacher les trois quarts du soleil.
+    explanation: Le plein soleil dessèche les jeunes plants. Les bananiers les abritent.
   - id: q3
     kind: situation
     card: young
@@ -171,6 +176,7 @@ quiz:
   - id: q8
     kind: situation
     card: felling
+    safety: true
     prompt: Un très grand arbre assombrit votre champ. Que faites-vous d'abord ?
     options:
       a: Je vois le conseiller.

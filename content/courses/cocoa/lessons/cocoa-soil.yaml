@@ -6,6 +6,7 @@ review:
     - Togo's fertiliser formula and rate; the lesson gives none.
     - Two parts husk to one of poultry manure, turned every 2 to 4 weeks and ready in 3 to 4 months.
     - Spreading in a ring 60 to 100 cm from the trunk.
+    - Keeping fertiliser for farms that already give 500 to 600 kg/ha, which is Ivorian advice.
 references:
   - Harvest Money (Uganda), article on growing cocoa. https://harvestmoney.co.ug/?p=23770
   - How nutrient rich are decaying cocoa pod husks? The kinetics of nutrient leaching. https://discovery.researcher.life/article/how-nutrient-rich-are-decaying-cocoa-pod-husks-the-kinetics-of-nutrient-leaching/6efe4a2ff2f13d858fd247bda0a2f434
@@ -24,6 +25,7 @@ pictures:
   spread-ring: Un cacaoyer avec du compost en large anneau, à un pas du tronc.
   spread-trunk: Un cacaoyer avec du compost entassé contre le tronc.
   spread-pile: Un cacaoyer avec du compost en un seul tas, loin sur le côté.
+  debt: Un planteur verse un sac d'engrais sous des cacaoyers malades envahis d'herbe, tandis que des billets s'envolent, avec une croix.
 cards:
   - id: tired
     kind: problem
@@ -39,7 +41,7 @@ cards:
       s4: Votre champ produit déjà un engrais qui ne coûte pas un franc.
       s5: Ce sont les feuilles mortes et les coques, c'est-à-dire les cabosses vidées.
       s6: Laissez les feuilles au sol, sans les balayer ni les brûler.
-      s7: Avec les coques, faites du compost pour tout le champ.
+      s7: "Avec les coques, faites du compost : en pourrissant, elles deviennent une terre très riche."
   - id: heap
     kind: step
     picture: compost
@@ -73,11 +75,17 @@ cards:
     sentences:
       s23: L'engrais acheté vient en dernier.
       s24: D'abord, désherbez, taillez et luttez contre les maladies.
-      s25: Demandez ensuite au conseiller si l'engrais vaut la peine, lequel prendre et combien.
-      s26: Ne mettez ni urée ni engrais du maïs sans son avis.
+      s38: L'engrais convient aux champs qui donnent déjà 500 à 600 kg de cacao par hectare.
+      s39: Sur un quart d'hectare, c'est une récolte d'au moins deux gros sacs.
+      s25:
+        text: Demandez ensuite au conseiller si l'engrais vaut la peine, lequel prendre et combien.
+        safety: true
+      s26:
+        text: Ne mettez ni urée ni engrais du maïs sans son avis.
+        safety: true
   - id: credit
     kind: mistake
-    picture: order
+    picture: debt
     sentences:
       s27: L'erreur, c'est d'emprunter pour mettre de l'engrais dans un champ mal entretenu.
       s28: Des arbres malades, trop vieux ou trop à l'ombre en profitent peu.
@@ -128,7 +136,7 @@ quiz:
       b: En dehors des cacaoyers.
       c: Au milieu de la cacaoyère.
     answer: b
-    explanation: Le tas mûrit à l'écart, puis vous apportez le compost aux arbres.
+    explanation: Près des arbres, les coques peuvent apporter la pourriture aux cabosses.
   - id: q4
     kind: situation
     card: turn
@@ -148,7 +156,7 @@ quiz:
       b: Chaud et fumant.
       c: Plein de coques dures.
     answer: a
-    explanation: Mûr, le compost est noir, froid, et s'émiette dans la main.
+    explanation: Un tas encore chaud ou plein de coques dures n'a pas fini de mûrir.
   - id: q6
     kind: situation
     card: spread
@@ -172,6 +180,7 @@ quiz:
   - id: q8
     kind: situation
     card: fertiliser
+    safety: true
     prompt: Il vous reste de l'engrais du maïs. Que faites-vous pour le cacao ?
     options:
       a: Je l'étale partout.

@@ -7,6 +7,7 @@ review:
     - Mulch 10 cm thick and 10 cm clear of the stem.
     - A firebreak 5 to 10 m wide.
     - The present legal status of glyphosate.
+    - Two seedlings in ten lost over two dry seasons, a Ghanaian figure.
 references:
   - "Yara, Cocoa: soils, liming and salinity (fertiliser maker). https://english-master.yara.co.uk/crop-nutrition-master/cocoa/soils-liming-and-salinity"
   - Asare, Afari-Sefa and Muilerman (IITA), Access to improved hybrid seeds in Ghana. https://research.wur.nl/en/publications/access-to-improved-hybrid-seeds-in-ghana-implications-for-establi
@@ -25,6 +26,7 @@ pictures:
   mulch-ring: Un jeune cacaoyer entouré d'un anneau de paille, avec un espace libre autour de la tige.
   mulch-heap: Un jeune cacaoyer avec un tas de paille qui monte contre la tige.
   mulch-none: Un jeune cacaoyer sur une terre nue, sans paille.
+  intercrop: Des arachides basses entre deux jeunes cacaoyers portent une coche, à côté d'un jeune cacaoyer étouffé par du manioc et une plante grimpante, marqué d'une croix.
 cards:
   - id: weeds
     kind: problem
@@ -47,8 +49,11 @@ cards:
     sentences:
       s8: Désherbez au moins trois fois par an, et plus souvent dans un jeune champ.
       s9: Passez avant que l'herbe dépasse les plants.
-      s10: Autour de la tige, arrachez à la main sur 50 cm, un demi-pas.
+      s10: Autour de la tige, arrachez l'herbe à la main sur 50 cm, un demi-pas.
       s11: Entre les lignes, fauchez au coupe-coupe et laissez l'herbe au sol.
+      s36:
+        text: Le coupe-coupe est réservé aux adultes, et reste loin des tiges.
+        safety: true
   - id: mulch
     kind: step
     picture: mulch
@@ -60,7 +65,7 @@ cards:
       s16: Soulevez parfois la paille pour chercher les termites.
   - id: care
     kind: step
-    picture: cocoa-planting/plantains
+    picture: intercrop
     sentences:
       s17: Les deux premières années, cultivez de l'arachide ou du soja entre les lignes.
       s18: Gardez le manioc et les plantes grimpantes loin des cacaoyers.
@@ -70,10 +75,10 @@ cards:
     kind: step
     picture: firebreak
     sentences:
-      s21: Un feu de brousse peut tout détruire en une heure.
+      s21: Un seul feu de brousse peut détruire tout votre champ.
       s22: "Avant l'harmattan, nettoyez une bande tout autour du champ : c'est le pare-feu."
-      s23: Donnez-lui 5 à 10 m de large, soit autant de grands pas.
-      s24: Enlevez-en toutes les herbes sèches.
+      s23: Donnez-lui 5 à 10 m de large, soit cinq à dix grands pas.
+      s24: Ne laissez aucune herbe sèche sur cette bande.
   - id: hoe
     kind: mistake
     picture: roots
@@ -131,7 +136,7 @@ quiz:
       b: Deux fois.
       c: Trois fois.
     answer: c
-    explanation: Dans un jeune champ, il faut souvent passer davantage.
+    explanation: L'herbe repousse vite et prend l'eau des plants. Un jeune champ demande encore plus de passages.
   - id: q4
     kind: situation
     card: losses
