@@ -53,23 +53,27 @@ cards:
       s13: Coupez toute cabosse malade, dès la première tache.
       s14: Nettoyez l'outil avant de toucher une cabosse saine.
       s15: De toutes petites cabosses jaunissent et se rident parfois sur le tronc.
-      s16: Souvent, l'arbre en porte simplement trop, et aucun produit n'est utile.
+      s16: "Souvent, ce n'est pas une maladie : l'arbre en porte trop, et traiter est inutile."
   - id: advisor
     kind: step
     picture: advisor
     sentences:
-      s17: Si la pourriture continue, ou si l'écorce rougit et suinte, appelez le conseiller.
+      s17: Retirer les cabosses malades ne suffit pas toujours.
+      s36: Si la pourriture continue, ou si l'écorce devient rouge et mouillée, appelez le conseiller.
       s18:
         text: Il peut indiquer un fongicide, un produit contre la pourriture, autorisé pour le cacao.
         safety: true
       s19:
-        text: Suivez l'étiquette, et portez toute la tenue de protection.
+        text: Suivez la dose de l'étiquette, et portez toute la tenue de protection.
+        safety: true
+      s35:
+        text: Après le traitement, attendez le délai écrit sur l'étiquette avant de récolter.
         safety: true
       s20:
         text: Ce produit protège les cabosses saines, mais ne guérit pas les autres.
         safety: true
       s21:
-        text: Un insecticide ne fait rien contre cette maladie.
+        text: Un insecticide, un produit contre les insectes, ne fait rien contre cette maladie.
         safety: true
   - id: bury
     kind: mistake
@@ -164,7 +168,7 @@ quiz:
     options:
       a: Je récolte aussitôt avec.
       b: Je le nettoie avant de continuer.
-      c: Je le plante dans un tronc.
+      c: Je le range sans le laver.
     answer: b
     explanation: Un outil sale porte la maladie aux cabosses saines.
   - id: q8

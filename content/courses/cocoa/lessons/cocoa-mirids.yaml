@@ -5,6 +5,7 @@ review:
   toConfirm:
     - Checking every 2 weeks from July to April.
     - Togo's mirid calendar and treatment threshold; the lesson gives no threshold.
+    - A loss of one bag in four, a Ghanaian figure.
 references:
   - "Field observations on the cacao mirids in the Gold Coast: damage (Bulletin of Entomological Research). https://homsy-staging.cambridgecore.org/core/journals/bulletin-of-entomological-research/article/field-observations-on-the-cacao-mirids-sahlbergella-singularis-hagl-and-distantiella-theobroma-dist-in-the-gold-coast/2E8F2424AC692B0A480B48D23DC918CB"
   - TalkAg, note on cocoa mirids (Sahlbergella singularis). https://talkag.com/post/?src=30241
@@ -25,13 +26,14 @@ pictures:
   pod-specks: Une cabosse verte sur un tronc, avec beaucoup de petits points noirs creux.
   pod-patch: Une cabosse verte sur un tronc, avec une seule large tache brune poudrée de blanc.
   pod-gnawed: Une cabosse verte sur un tronc, avec un gros trou qui laisse voir les fèves.
+  close-gap: Une planteuse met en terre un bananier et un jeune arbre sous une trouée de soleil, entre deux cacaoyers dont les gourmands coupés sont au sol.
 cards:
   - id: signs
     kind: problem
     picture: damage
     sentences:
       s1: Vos cabosses portent beaucoup de petits points noirs, un peu creux.
-      s2: Des rameaux meurent en gardant leurs feuilles brunes.
+      s2: Des rameaux, les petites branches, meurent en gardant leurs feuilles brunes.
       s3: On accuse souvent la sécheresse.
       s4: Mais ce sont les piqûres des mirides, des insectes appelés aussi capsides.
   - id: loss
@@ -49,7 +51,7 @@ cards:
       s9: Il mesure à peine 1 cm, comme l'ongle du petit doigt.
       s10: Ses petits sont ronds et sans ailes.
       s11: Cherchez-les tôt le matin, sous la queue des cabosses.
-      s12: Regardez aussi dans les fourches et sur les gourmands.
+      s12: Regardez aussi dans les fourches, et sur les gourmands, ces pousses qui montent tout droit.
   - id: walk
     kind: step
     picture: walk
@@ -60,9 +62,12 @@ cards:
       s16:
         text: Il vous dira s'il faut traiter, et avec quel produit autorisé.
         safety: true
+      s36:
+        text: Un produit contre la pourriture ne tue pas les mirides.
+        safety: true
   - id: canopy
     kind: step
-    picture: cocoa-pruning/open-crown
+    picture: close-gap
     sentences:
       s17: Coupez les gourmands, car les mirides aiment ces pousses tendres.
       s18: Quand vous taillez, gardez le toit de feuilles fermé.
@@ -82,9 +87,11 @@ cards:
     kind: mistake
     picture: allies
     sentences:
-      s25: Traiter par habitude est une erreur, car cela tue aussi vos alliés.
+      s25:
+        text: Traiter par habitude est une erreur, car cela tue aussi vos alliés.
+        safety: true
       s26: Les fourmis rousses, qui cousent leur nid dans les feuilles, mangent les mirides.
-      s27: De tout petits moucherons fécondent les fleurs, qui deviennent vos cabosses.
+      s27: "De tout petits moucherons fécondent les fleurs : sans eux, pas de cabosses."
       s28:
         text: N'utilisez jamais un insecticide du coton sur le cacao.
         safety: true
@@ -125,7 +132,7 @@ quiz:
       b: À midi.
       c: Dans l'après-midi.
     answer: a
-    explanation: C'est le matin de bonne heure qu'on les trouve le mieux.
+    explanation: Quand le soleil chauffe, les mirides se cachent. On les trouve mieux tôt le matin.
   - id: q3
     kind: recall
     card: find
@@ -135,7 +142,7 @@ quiz:
       b: À l'intérieur des fèves.
       c: Sous la queue des cabosses.
     answer: c
-    explanation: Regardez aussi dans les fourches et sur les gourmands.
+    explanation: "Ils s'abritent près de ce qu'ils piquent : les cabosses et les pousses tendres."
   - id: q4
     kind: situation
     card: walk
@@ -204,8 +211,8 @@ quiz:
     card: allies
     prompt: Que font les tout petits moucherons dans la cacaoyère ?
     options:
-      a: Ils piquent les fèves.
-      b: Ils creusent le bois.
+      a: Ils piquent les cabosses.
+      b: Ils font tomber les fleurs.
       c: Ils fécondent les fleurs.
     answer: c
     explanation: Grâce à eux, les fleurs deviennent des cabosses.

@@ -7,6 +7,7 @@ review:
     - Staying 10 m from water and houses, and 48 hours out of the field when the label gives no time.
     - Where empty containers can be returned.
     - The order on dangerous work, and what family help is lawful.
+    - The minimum ages of 15 for employment and 18 for dangerous work.
 references:
   - RéNAAT, Connaissance des textes de loi sur la gestion des pesticides au Togo. https://renaatogo.org/connaissance-des-textes-de-loi-par-les-organisations-de-la-societe-civile-pour-une-meilleure-implication-dans-la-gestion-et-lutilisation-des-pesticides-en-agriculture-au-togo
   - FAO, guidance on personal safety and protective clothing when handling pesticides. https://fao.org/3/v8966e/V8966e08.htm
@@ -27,13 +28,15 @@ pictures:
   dress-full: Un adulte avec chapeau, lunettes, masque, gants, manches longues et pantalon sur les bottes.
   dress-cloth: Un adulte avec chapeau, foulard sur la bouche, mains nues, manches longues et pantalon sur les bottes.
   dress-short: Un adulte avec chapeau, masque, gants, manches courtes, short et sandales.
+  distance: Un adulte en tenue complète traite un cacaoyer, séparé d'un ruisseau, d'un puits et d'une maison par une flèche marquée 10 m.
+  poisoned: Un homme en sueur se tient la tête près d'un pulvérisateur posé, et une flèche mène à un centre de santé, à côté de trois sacs de cacao.
 cards:
   - id: poison
     kind: problem
     picture: exposure
     sentences:
       s1:
-        text: Un produit de traitement est un poison, pour vous aussi.
+        text: Un produit de traitement est un poison.
         safety: true
       s2:
         text: Il entre par la peau, les yeux, le nez et la bouche.
@@ -43,11 +46,11 @@ cards:
         safety: true
   - id: cost
     kind: why
-    picture: first-aid
+    picture: poisoned
     sentences:
-      s4: Un accident peut coûter plusieurs sacs de cacao, ou la vie.
+      s4: Un accident peut coûter plusieurs sacs, ou la vie.
       s5:
-        text: "Maux de tête, vertiges, sueurs, vomissements, tremblements ou souffle court : arrêtez tout."
+        text: Mal de tête, vertiges, sueurs, vomissements, tremblements ou souffle court sont des signes d'empoisonnement.
         safety: true
       s6:
         text: Faites-vous conduire aussitôt au centre de santé, avec l'étiquette.
@@ -63,13 +66,16 @@ cards:
         text: Faites-vous lire la dose, et respectez-la.
         safety: true
       s9:
-        text: Ne mélangez pas deux produits, ne remuez jamais à la main.
+        text: Ne mélangez jamais deux produits, et ne remuez jamais à la main.
         safety: true
       s10:
-        text: L'étiquette dit combien attendre avant de revenir au champ, puis avant de récolter.
+        text: L'étiquette dit quand revenir au champ.
         safety: true
       s11:
-        text: Sans délai de retour écrit, personne n'entre pendant au moins deux jours.
+        text: Si elle ne dit rien, personne n'entre au champ avant deux jours.
+        safety: true
+      s37:
+        text: Avant de récolter, respectez l'autre délai de l'étiquette, souvent bien plus long.
         safety: true
   - id: gear
     kind: step
@@ -81,14 +87,24 @@ cards:
       s13:
         text: Portez des manches longues, et le pantalon par-dessus les bottes.
         safety: true
+  - id: spray
+    kind: step
+    picture: distance
+    sentences:
+      s38:
+        text: Cherchez d'abord les fuites du pulvérisateur, avec de l'eau.
+        safety: true
       s14:
-        text: Évitez le vent, la chaleur et la pluie qui vient.
+        text: Évitez le vent, la chaleur et la pluie.
         safety: true
       s15:
         text: Restez à au moins 10 m, dix grands pas, de l'eau et des maisons.
         safety: true
       s16:
-        text: "Ne portez rien à la bouche : ni repas, ni boisson, ni cigarette, ni buse bouchée."
+        text: Traitez sans manger, boire ni fumer.
+        safety: true
+      s39:
+        text: Ne soufflez jamais dans la buse, le bec du pulvérisateur.
         safety: true
   - id: after
     kind: step
@@ -98,39 +114,42 @@ cards:
         text: Rincez trois fois le bidon vide, en versant l'eau dans le pulvérisateur.
         safety: true
       s18:
-        text: Percez-le, et ne le brûlez jamais.
+        text: "Percez-le : ne le réutilisez jamais, ne le brûlez jamais."
         safety: true
       s19:
-        text: Enfermez bidons et produits à clé, loin des chambres, des repas et du cacao.
+        text: Gardez bidons et produits sous clé, loin des chambres, des repas et du cacao.
         safety: true
       s20:
-        text: Lavez-vous au savon, et lavez votre tenue à part.
+        text: Lavez-vous au savon, et lavez la tenue à part.
         safety: true
   - id: aid
     kind: step
     picture: first-aid
     sentences:
       s21:
-        text: "Du produit sur la peau : retirez les habits et lavez au savon."
+        text: Si le produit touche la peau, déshabillez-vous et lavez au savon.
         safety: true
       s22:
-        text: "Dans les yeux : rincez à l'eau propre pendant quinze minutes."
+        text: Rincez un œil touché à l'eau propre, pendant quinze minutes.
         safety: true
       s23:
-        text: "Produit avalé : ne faites pas vomir, ne donnez ni lait, ni huile, ni alcool."
+        text: Si quelqu'un en avale, ne le faites pas vomir.
+        safety: true
+      s40:
+        text: Ne donnez ni lait, ni huile, ni alcool.
         safety: true
       s24:
         text: Couchez sur le côté une personne évanouie.
         safety: true
       s25:
-        text: Dans tous les cas, allez vite au centre de santé.
+        text: Allez toujours vite au centre de santé.
         safety: true
   - id: children
     kind: mistake
     picture: children
     sentences:
       s26:
-        text: L'erreur grave, c'est de laisser un enfant aider au traitement, même pour porter l'eau.
+        text: L'erreur grave, c'est de faire aider un enfant, même pour porter l'eau du traitement.
         safety: true
       s27:
         text: Avant 18 ans, on reste loin des traitements et des outils tranchants.
@@ -138,20 +157,22 @@ cards:
       s28:
         text: Un enfant ne grimpe pas, ne brûle rien et ne porte pas de charge lourde.
         safety: true
-      s29: "Sa place est à l'école : entraidez-vous entre adultes."
+      s29:
+        text: "Avant 15 ans, la loi interdit de l'employer : sa place est à l'école."
+        safety: true
   - id: recap
     kind: recap
     picture: gear
     sentences:
       s30: Retenez trois choses.
       s31:
-        text: Seul un adulte formé et bien couvert traite.
+        text: Couvrez-vous entièrement pour traiter.
         safety: true
       s32:
-        text: Au moindre malaise, faites-vous conduire au centre de santé.
+        text: Au moindre malaise, allez au centre de santé.
         safety: true
       s33:
-        text: Aucun enfant ne fait de travail dangereux.
+        text: Éloignez les enfants des travaux dangereux.
         safety: true
   - id: task
     kind: task
@@ -161,7 +182,7 @@ cards:
         text: Aujourd'hui, éloignez les enfants et mettez des gants.
         safety: true
       s35:
-        text: Enfermez à clé tous vos produits.
+        text: Enfermez vos produits à clé.
         safety: true
       s36: Décidez en famille des travaux réservés aux adultes.
 quiz:
@@ -208,7 +229,7 @@ quiz:
       b: J'attends que ça passe.
       c: Je rince quinze minutes.
     answer: c
-    explanation: Rincez à l'eau propre, puis allez au centre de santé.
+    explanation: L'eau propre chasse le poison de l'œil. Allez ensuite au centre de santé.
   - id: q5
     kind: situation
     card: aid
@@ -241,7 +262,7 @@ quiz:
       b: Porte seulement l'eau.
       c: Marche bien derrière moi.
     answer: a
-    explanation: Avant 18 ans, personne n'aide au traitement, même pour porter l'eau.
+    explanation: Le poison atteint aussi celui qui porte l'eau. Avant 18 ans, on reste loin des traitements.
   - id: q8
     kind: situation
     card: gear
@@ -274,4 +295,4 @@ quiz:
       b: Sous clé, à l'écart.
       c: Derrière les sacs de cacao.
     answer: b
-    explanation: Enfermez-le loin des chambres, des repas et du cacao.
+    explanation: Sous clé et à l'écart, le poison n'atteint ni les enfants, ni les repas, ni le cacao.

@@ -6,6 +6,7 @@ review:
     - The removal distance round an outbreak, the 10 m barrier and any compensation.
     - Cutting 10 to 30 cm from the mistletoe's attachment.
     - Whether the Ivorian decision points for replanting suit Togo.
+    - Half the crop lost in two years, which rests on a weak source.
 references:
   - "Ouestaf, Togo: la filière cacao toujours sous la menace du swollen shoot (quotes the CRA-F director; undated, old). https://www.ouestaf.com/togo-la-filiere-cacao-toujours-sous-la-menace-du-swollen-shoot/"
   - Encyclopaedia article, Cacao swollen shoot virus (mirror). http://cryer.org.uk/Cacao_swollen_shoot_virus
@@ -20,19 +21,20 @@ references:
 pictures:
   signs: Trois gros plans montrent un gourmand à la tige gonflée, une jeune feuille pâle aux nervures rouges et une petite cabosse ronde sur un tronc.
   decline: Un cacaoyer perd ses feuilles et ses cabosses en trois étapes, avec une loupe sur des cochenilles blanches entourées de fourmis.
-  mark: Un planteur noue un ruban sur un cacaoyer au gourmand gonflé devant une conseillère, près d'un flacon barré d'une croix.
+  mark: Un planteur noue un ruban sur un cacaoyer au gourmand gonflé devant une conseillère, près d'une hache barrée d'une croix.
   barrier: Vue de dessus, une bande d'orangers marquée 10 m sépare de vieux cacaoyers de jeunes plants en lignes.
   mistletoe: Une touffe de gui à fleurs rouges sur une branche de cacaoyer, avec un trait de coupe en pointillés entre son attache renflée et le tronc.
   old-farm: Une planteuse et un conseiller observent une vieille cacaoyère, envahie d'herbe à gauche, désherbée, taillée et regarnie de jeunes plants à droite.
   leaf-veins: Une jeune feuille de cacaoyer vert pâle, avec des bandes rouges le long des nervures.
   leaf-red: Une jeune feuille de cacaoyer d'un rouge uni.
   leaf-green: Une jeune feuille de cacaoyer d'un vert pâle uni.
+  false-cure: Près d'un cacaoyer aux rameaux gonflés, un flacon échangé contre des billets et un sécateur qui coupe un seul rameau portent chacun une croix.
 cards:
   - id: signs
     kind: problem
     picture: signs
     sentences:
-      s1: Le swollen shoot est une maladie qui fait gonfler les rameaux.
+      s1: Le swollen shoot est une maladie qui fait souvent gonfler les rameaux, les petites branches.
       s2: Les cabosses deviennent petites et rondes, et les feuilles tombent.
       s3: Sur les jeunes feuilles, du rouge suit les nervures, les lignes de la feuille.
       s4: Mais une jeune feuille rouge partout est normale.
@@ -40,7 +42,7 @@ cards:
     kind: why
     picture: decline
     sentences:
-      s5: En deux ans, des arbres malades peuvent perdre un sac sur deux.
+      s5: En deux ans, la maladie peut vous prendre un sac sur deux.
       s6: Beaucoup meurent ensuite.
       s7: De petits insectes blancs, les cochenilles, portent la maladie d'arbre en arbre.
       s8: Un arbre voisin peut être atteint sans le montrer.
@@ -70,23 +72,25 @@ cards:
       s20:
         text: Depuis le sol, sans grimper, coupez la branche entre le gui et le tronc.
         safety: true
-      s21: Coupez à 20 cm de son attache, la longueur d'une main.
+      s21: Coupez à 20 cm de son attache, soit une main ouverte.
   - id: renew
     kind: step
     picture: old-farm
     sentences:
       s22: Un champ qui produit peu n'est pas toujours perdu.
       s23: Si les arbres sont sains et nombreux, désherbez, taillez et remplissez les vides.
-      s24: S'ils ont plus de trente ans et sont rares, parlez de replantation au conseiller.
-      s25: Sans swollen shoot, replantez morceau par morceau, pour garder un revenu.
+      s38: Sur un vieux tronc sain, une pousse forte du pied peut devenir le nouveau tronc.
+      s39: Le conseiller vous montre comment faire.
+      s24: S'il reste peu d'arbres, vieux de trente ans ou plus, voyez le conseiller pour replanter.
+      s25: Si le champ est sain, replantez morceau par morceau, pour garder un revenu.
   - id: cure
     kind: mistake
-    picture: mark
+    picture: false-cure
     sentences:
       s26: L'erreur, c'est d'acheter un remède contre le swollen shoot.
       s27: Aucun produit ne le guérit.
       s28: "Couper le rameau gonflé ne suffit pas : tout l'arbre est malade."
-      s29: Ne le greffez pas, et ne plantez pas dessous.
+      s29: Ne gardez pas ses pousses, ne le greffez pas, et ne plantez pas dessous.
   - id: recap
     kind: recap
     picture: signs
@@ -187,11 +191,11 @@ quiz:
   - id: q9
     kind: situation
     card: report
-    prompt: Le conseiller confirme le swollen shoot chez vous. Que dites-vous aux voisins ?
+    prompt: Le conseiller confirme le swollen shoot chez vous. Que faites-vous pour vos voisins ?
     options:
       a: Je les préviens tout de suite.
       b: Je garde le secret.
-      c: Je leur propose mes plants.
+      c: J'attends qu'ils le voient eux-mêmes.
     answer: a
     explanation: La maladie passe d'un champ à l'autre. Vos voisins doivent vérifier leurs arbres.
   - id: q10
