@@ -5,6 +5,7 @@ review:
   toConfirm:
     - A mat about 1 m high, a layer of 4 to 5 cm and three stirrings a day.
     - Sacks 30 to 50 cm from walls.
+    - Ten kilos of wet beans giving four dry, which rests on a weak source.
 references:
   - "Extract from a chocolate textbook: fermentation and drying (copy). https://www.karelsavry.us/chocolate/previous_pagepagenext_page_4.html"
   - Cocoa Research Centre (University of the West Indies), Drying. http://crc.edu.tt/sta.uwi.edu/cru/dryingcocoa.html
@@ -18,13 +19,14 @@ references:
 pictures:
   mould: Un sac de cacao ouvert et taché d'humidité, avec une loupe sur une fève coupée pleine de moisissure blanche.
   weight: Une bassine de fèves humides marquée 10 kg mène, par une flèche sous le soleil, à un tas de fèves sèches marqué 4 kg.
-  mat: Une planteuse remue des fèves sur une claie à hauteur de ceinture, une bâche roulée au bout, avec en gros plan trois doigts contre la couche de fèves.
+  mat: Une planteuse étale des fèves sur une claie marquée 1 m, à hauteur de ceinture, avec en gros plan trois doigts contre la couche de fèves.
   hand-test: Un poing serre des fèves sèches près d'une oreille, avec de petits traits de craquement et des éclats de peau.
   store: Des sacs de jute sur un plancher de lattes dans un magasin aéré, avec une flèche marquée 50 cm entre les sacs et le mur.
   road-smoke: Des fèves étalées sur une route goudronnée et des fèves dans la fumée d'un feu de cuisine, toutes marquées d'une croix.
   dry-mat: Des fèves étalées au soleil sur une claie à pieds.
   dry-road: Des fèves étalées au soleil sur une route goudronnée.
   dry-ground: Des fèves étalées au soleil sur la terre nue.
+  stir-cover: La même claie deux fois, remuée à la main sous trois soleils du matin, de midi et de l'après-midi, puis couverte d'une bâche sous la lune et la pluie.
 cards:
   - id: mould
     kind: problem
@@ -34,6 +36,9 @@ cards:
       s2: Mal séchées, elles moisissent dans le sac.
       s3:
         text: La moisissure peut y laisser un poison, qu'un nouveau séchage n'enlève pas.
+        safety: true
+      s38:
+        text: Retirez donc toute fève moisie.
         safety: true
   - id: weight
     kind: why
@@ -48,12 +53,12 @@ cards:
     picture: mat
     sentences:
       s8: Séchez au soleil sur une claie, une natte posée sur des pieds.
-      s9: Montez-la à 1 m, à hauteur de ceinture, loin des animaux.
+      s9: Montez-la à un mètre, à hauteur de ceinture, loin des animaux.
       s10: Étalez les fèves sur 4 à 5 cm, l'épaisseur de trois doigts.
       s11: Par temps gris, faites une couche plus mince.
   - id: stir
     kind: step
-    picture: mat
+    picture: stir-cover
     sentences:
       s12: Remuez au moins le matin, à midi et l'après-midi.
       s13: Retirez les débris, ainsi que les fèves plates ou moisies.
@@ -66,16 +71,17 @@ cards:
       s16: Le soir, serrez une poignée de fèves refroidies près de votre oreille.
       s17: Bien sèches, elles craquent, et leur peau se casse.
       s18: Faites confirmer par l'appareil de la coopérative, qui mesure l'eau.
-      s19: Visez 7 pour cent d'eau, sans jamais dépasser 8.
+      s19: L'appareil doit marquer environ 7 pour cent, et jamais plus de 8.
       s20: Ne mélangez pas un lot sec avec un lot humide.
   - id: store
     kind: step
     picture: store
     sentences:
       s21: Mettez les fèves sèches et froides dans des sacs de jute propres.
-      s22: Posez-les sur des lattes, avec une main d'air dessous, à un demi-pas des murs.
+      s22: Posez les sacs sur des lattes de bois, à une largeur de main du sol.
+      s37: Laissez 50 cm, un demi-pas, entre les sacs et les murs.
       s23:
-        text: Le magasin reste sec et aéré, sans feu, carburant, engrais ni pesticide.
+        text: Gardez le magasin sec et aéré, sans feu, carburant, engrais ni pesticide.
         safety: true
       s24:
         text: Ne mettez jamais d'insecticide sur les fèves.
@@ -85,7 +91,9 @@ cards:
     kind: mistake
     picture: road-smoke
     sentences:
-      s26: Pour aller vite, certains sèchent sur le goudron ou au-dessus du feu.
+      s26:
+        text: Pour aller vite, certains sèchent sur le goudron ou au-dessus du feu.
+        safety: true
       s27:
         text: Le goudron et la fumée laissent sur les fèves des produits dangereux.
         safety: true
@@ -138,7 +146,7 @@ quiz:
     answer: a
     explanation: La bâche protège les fèves de la rosée et de la pluie.
   - id: q4
-    kind: situation
+    kind: recall
     card: stir
     prompt: Vos fèves sont sur la claie. Quand les remuez-vous ?
     options:
@@ -202,10 +210,10 @@ quiz:
     kind: situation
     card: mould
     safety: true
-    prompt: Des fèves ont moisi sur la claie. Pourquoi les retirer ?
+    prompt: Des fèves ont moisi sur la claie. Qu'en faites-vous ?
     options:
-      a: Elles pèsent trop lourd.
-      b: Elles peuvent garder un poison.
-      c: Elles sèchent lentement.
+      a: Je les sèche de nouveau.
+      b: Je les retire du lot.
+      c: Je les frotte bien.
     answer: b
     explanation: Même séchée de nouveau, une fève moisie peut rester dangereuse.

@@ -21,6 +21,7 @@ pictures:
   bean-brown: Une fève sèche coupée en long, brune et fendillée à l'intérieur.
   bean-violet: Une fève sèche coupée en long, violette et serrée à l'intérieur.
   bean-slaty: Une fève sèche coupée en long, grise et lisse à l'intérieur.
+  too-soon: Une ficelle à trois nœuds mène à une fève coupée violette avec une croix, au-dessus d'une ficelle à six nœuds qui mène à une fève coupée brune avec une coche.
 cards:
   - id: colour
     kind: problem
@@ -34,7 +35,7 @@ cards:
     kind: why
     picture: value
     sentences:
-      s5: Pendant la fermentation, les fèves chauffent dans leur pulpe.
+      s5: Fermenter, c'est laisser les fèves chauffer en tas, dans leur pulpe blanche.
       s6: C'est là que commence le goût du chocolat.
       s7: Un sac mal fermenté se vend moins cher, ou se fait refuser.
       s8: Le séchage ne pourra rien réparer.
@@ -45,14 +46,16 @@ cards:
       s9: Commencez dès que les cabosses sont ouvertes, à l'abri du plein soleil.
       s10: Posez des bâtons au sol, puis des feuilles de bananier.
       s11: Percez ces feuilles, pour laisser couler le jus.
-      s12: "Versez les fèves en tas : de 90 à 250 kg, soit plusieurs grandes bassines."
+      s12: "Versez les fèves en tas : de 90 à 250 kg."
+      s41: C'est lourd comme deux à cinq sacs de ciment.
       s13: Couvrez bien avec d'autres feuilles, tenues par des bouts de bois.
   - id: small
     kind: step
     picture: containers
     sentences:
       s14: Un petit tas, de moins de 50 kg, chauffe souvent mal.
-      s15: Prenez alors un panier tapissé de feuilles, et couvrez-le bien.
+      s40: C'est le poids d'un sac de ciment.
+      s15: Pour si peu de fèves, prenez un panier garni de feuilles, et couvrez-le bien.
       s16: Pour une grosse récolte, une caisse en bois percée convient aussi.
       s17: Évitez le métal et le plastique fermé.
       s18:
@@ -77,12 +80,12 @@ cards:
       s27: Le dimanche, vous étalez les fèves pour les sécher.
   - id: hurry
     kind: mistake
-    picture: cut-beans
+    picture: too-soon
     sentences:
       s28: L'erreur, c'est d'arrêter trop tôt parce qu'un acheteur passe.
       s29: Vos fèves resteront violettes.
       s30: N'ajoutez pas non plus de fèves fraîches à un tas commencé.
-      s31: Faites un nouveau tas pour chaque jour d'écabossage.
+      s31: Chaque jour où vous ouvrez des cabosses, faites un nouveau tas.
   - id: recap
     kind: recap
     picture: heap
@@ -129,7 +132,7 @@ quiz:
       b: Samedi et dimanche.
       c: Mercredi et vendredi.
     answer: c
-    explanation: On remue après deux jours, puis après quatre jours.
+    explanation: On remue après deux jours, puis après quatre, pour que toutes les fèves chauffent.
   - id: q4
     kind: situation
     card: heap
@@ -139,7 +142,7 @@ quiz:
       b: Un plastique pour le retenir.
       c: Un rebord de terre.
     answer: a
-    explanation: Le jus doit sortir du tas, entre les bâtons.
+    explanation: Des fèves qui baignent dans leur jus fermentent mal.
   - id: q5
     kind: situation
     card: small
@@ -165,7 +168,7 @@ quiz:
     card: hurry
     prompt: Un acheteur passe au troisième jour de fermentation. Que faites-vous ?
     options:
-      a: Je continue.
+      a: Je laisse fermenter.
       b: J'arrête pour sécher.
       c: Je sèche la moitié du tas.
     answer: a

@@ -20,6 +20,7 @@ pictures:
   pod-yellow: Une cabosse jaune sur un tronc.
   pod-green: Une cabosse verte sur un tronc.
   pod-red: Une cabosse rouge foncé sur un tronc.
+  spoiled-sack: Deux sacs ouverts de même taille, l'un de belles fèves brunes près d'une haute pile de pièces, l'autre mêlé de fèves plates et germées près d'une pile basse.
 cards:
   - id: timing
     kind: problem
@@ -30,7 +31,7 @@ cards:
       s3: Si vous attendez trop, au contraire, les fèves germent dans la cabosse.
   - id: value
     kind: why
-    picture: inside
+    picture: spoiled-sack
     sentences:
       s4: Une cabosse met cinq à six mois pour mûrir.
       s5: Cueillie au mauvais moment, elle gâche tout ce temps de travail.
@@ -47,7 +48,7 @@ cards:
     kind: step
     picture: cut
     sentences:
-      s11: Coupez la queue de la cabosse avec un sécateur bien aiguisé.
+      s11: Coupez la queue de la cabosse avec un sécateur, ces gros ciseaux bien aiguisés.
       s12: Laissez un petit bout de queue sur l'arbre.
       s13: Pour les cabosses hautes, prenez une lame au bout d'une perche.
       s14:
@@ -59,7 +60,7 @@ cards:
     sentences:
       s15: Mettez les cabosses malades à part, pour les enterrer hors du champ.
       s16: "Ouvrez les bonnes dans les trois jours : c'est l'écabossage."
-      s17: Une cabosse saine mais blessée s'ouvre le jour même.
+      s17: Si une cabosse saine est blessée, ouvrez-la le jour même.
       s18: Frappez le milieu avec un gourdin, un court bâton de bois.
       s19:
         text: Évitez le coupe-coupe, qui blesse les fèves et les mains.
@@ -80,7 +81,7 @@ cards:
       s25: L'erreur, c'est de tirer ou de tordre la cabosse.
       s26: Elle pousse sur une petite bosse de l'écorce, appelée le coussinet.
       s27: Les prochaines fleurs sortiront de ce même endroit.
-      s28: Si vous l'arrachez, vous perdez les cabosses des saisons suivantes.
+      s28: Si vous arrachez ce coussinet, vous perdez les cabosses des saisons suivantes.
   - id: recap
     kind: recap
     picture: ripe-tree
@@ -108,7 +109,7 @@ quiz:
     answer: b
     explanation: Mûre, une cabosse verte devient jaune, et une rouge devient orange.
   - id: q2
-    kind: situation
+    kind: recall
     card: ripe
     prompt: Vous venez de récolter. Quand repassez-vous dans ce champ ?
     options:
@@ -126,7 +127,7 @@ quiz:
       b: Je la tords doucement.
       c: Je tire d'un coup sec.
     answer: a
-    explanation: Coupez la queue, en laissant un petit bout sur l'arbre.
+    explanation: Tirer ou tordre arrache le coussinet, d'où sortent les prochaines fleurs.
   - id: q4
     kind: situation
     card: timing
@@ -195,6 +196,6 @@ quiz:
     options:
       a: Les prochaines fleurs en sortiront.
       b: Elle éloigne les insectes.
-      c: Elle donnera une branche.
+      c: Elle donnera une nouvelle branche.
     answer: a
     explanation: C'est le coussinet. Il porte les cabosses des saisons suivantes.

@@ -6,6 +6,7 @@ review:
     - Togo's grading rules; the limit of 3 in 100 is the Ivorian one for Grade I.
     - How buyers are identified and plots are registered.
     - The sale and its costs are an invented exercise.
+    - The example price of 2,000 francs a kilo and the example sack of 60 kg.
 references:
   - CBI, 8 tips on how to become EUDR-compliant in cocoa. https://cbi.eu/market-information/cocoa-cocoa-products/tips-become-eudr-compliant
   - Côte d'Ivoire coffee and cocoa authority, Normes d'exportation du cacao. http://www.cafecacao.ci/index.php?view=article&id=109%3Anormes-dexportation-du-cacao&tmpl=component&print=1&layout=default&page=&option=com_content&Itemid=180
@@ -22,6 +23,7 @@ pictures:
   scale-zero: Une balance vide à grand cadran, dont l'aiguille est sur le 0.
   scale-below: Une balance vide à grand cadran, dont l'aiguille est loin à gauche du 0.
   scale-above: Une balance vide à grand cadran, dont l'aiguille est loin à droite du 0.
+  set-aside: Une planteuse range une part de ses billets dans une boîte près d'un sécateur et de sacs vides, avec une coche, à côté d'un porte-monnaie vide marqué d'une croix.
 cards:
   - id: blind
     kind: problem
@@ -45,8 +47,9 @@ cards:
       s8:
         text: Un adulte les coupe en long, sur une planche.
         safety: true
-      s9: "Comptez les moisies, puis les grises, puis les abîmées : trouées, germées ou plates."
-      s10: Le meilleur cacao a au plus trois fèves dans chacun de ces groupes.
+      s9: "Faites trois tas : les fèves moisies, les grises, et les abîmées."
+      s35: Les abîmées sont les fèves trouées, germées ou plates.
+      s10: Dans le meilleur cacao, aucun tas ne dépasse trois fèves.
       s11: Gardez les mauvais lots à part.
   - id: trace
     kind: step
@@ -61,21 +64,22 @@ cards:
     picture: weighing
     sentences:
       s16: Demandez à la coopérative le prix indicatif, un repère publié tous les quinze jours.
-      s17: Pesez vos sacs avant la vente.
+      s17: Pesez vos sacs avant la vente, et refusez la vente au bol.
       s18: Vendez à une coopérative ou à un acheteur enregistré.
       s19: Vérifiez que sa balance vide marque zéro.
       s20: Exigez un reçu avec la date, le poids, le prix et les retenues.
+      s36: Les retenues, c'est ce que l'acheteur enlève de votre argent.
   - id: margin
     kind: step
     picture: margin
     sentences:
-      s21: Toujours par exemple, vous vendez 100 kg pour 200 000 francs.
+      s21: Dans notre exemple, vous vendez 100 kg pour 200 000 francs.
       s22: Le travail, les outils et le transport ont coûté 80 000 francs.
-      s23: "Il reste 120 000 francs : c'est votre marge."
+      s23: "Il reste 120 000 francs : c'est votre marge, ce que vous gagnez vraiment."
       s24: Chez vous, comptez aussi le travail familial, le crédit et la part du propriétaire.
   - id: spending
     kind: mistake
-    picture: margin
+    picture: set-aside
     sentences:
       s25: L'erreur, c'est de prendre tout l'argent de la vente pour un bénéfice.
       s26: Mettez d'abord de côté les dépenses de la prochaine saison, car les prix peuvent baisser.
@@ -115,7 +119,7 @@ quiz:
       b: Je prends mon propre bol.
       c: Je compte bien les bols.
     answer: a
-    explanation: Le cacao se vend au kilo. Pesez vos sacs avant la vente.
+    explanation: Le cacao se vend au kilo. Un bol ne dit pas le vrai poids.
   - id: q3
     kind: situation
     card: quality
@@ -125,7 +129,7 @@ quiz:
       b: Cent fèves du dessus.
       c: Cent fèves prises au hasard.
     answer: c
-    explanation: Prenez-les en haut, au milieu et au fond, sans choisir.
+    explanation: Seules des fèves prises au hasard montrent la qualité de tout le sac.
   - id: q4
     kind: situation
     card: quality
