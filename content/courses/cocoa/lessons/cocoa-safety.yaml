@@ -53,7 +53,7 @@ cards:
         text: Mal de tête, vertiges, sueurs, vomissements, tremblements ou souffle court sont des signes d'empoisonnement.
         safety: true
       s6:
-        text: Faites-vous conduire aussitôt au centre de santé, avec l'étiquette.
+        text: Arrêtez, et faites-vous conduire aussitôt au centre de santé, avec l'étiquette.
         safety: true
   - id: buy
     kind: step
@@ -72,7 +72,7 @@ cards:
         text: L'étiquette dit quand revenir au champ.
         safety: true
       s11:
-        text: Si elle ne dit rien, personne n'entre au champ avant deux jours.
+        text: Si elle ne dit rien, personne n'entre pendant au moins deux jours.
         safety: true
       s37:
         text: Avant de récolter, respectez l'autre délai de l'étiquette, souvent bien plus long.
@@ -133,7 +133,7 @@ cards:
         text: Rincez un œil touché à l'eau propre, pendant quinze minutes.
         safety: true
       s23:
-        text: Si quelqu'un en avale, ne le faites pas vomir.
+        text: Si quelqu'un avale du produit, ne le faites pas vomir.
         safety: true
       s40:
         text: Ne donnez ni lait, ni huile, ni alcool.
