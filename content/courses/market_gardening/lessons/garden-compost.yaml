@@ -8,6 +8,7 @@ review:
     - The NPK grade for tomato. ICAT's sheet prints 15-15-5, probably for 15-15-15, so the lesson names none.
     - That a handful of NPK weighs about 50 g.
     - The example price of 18,000 francs for a bag of fertiliser, the subsidised price of 2023.
+    - That a large bucket holds about 10 kg of compost.
 references:
   - "Togo Ministry of Agriculture / ICAT, Techniques culturales de la tomate. https://agriculture.gouv.tg/techniques-culturales-de-la-tomate-2"
   - "Fiche Oignon (read in a mirrored copy). https://fr.scribd.com/document/715829230/Fiche-Oignon"
@@ -23,6 +24,7 @@ pictures:
   compost-ration: Une maraîchère debout dans l'allée verse du compost noir sur une planche de 10 m sur 1 m, près de deux seaux marqués 10 kg.
   fertiliser-place: Deux plants de tomate poussent sur un sol vu en coupe, l'un avec l'engrais enterré à une main de la tige et une coche, l'autre avec l'engrais contre la tige et une croix.
   fresh-manure: Un plant aux feuilles brûlées, entouré de fientes fraîches près d'une poule, porte une croix, et un plant vert dans du compost noir porte une coche.
+  washed-away: Deux terres arrosées sont vues en coupe, l'une pâle où l'eau entraîne les grains d'engrais loin sous les racines, l'autre noire où ils restent près des racines.
 cards:
   - id: tired-soil
     kind: problem
@@ -33,7 +35,7 @@ cards:
       s3: Vos légumes restent petits.
   - id: cost
     kind: why
-    picture: poor-and-fed
+    picture: washed-away
     sentences:
       s4: Un sac d'engrais coûte par exemple 18 000 francs.
       s5: Dans une terre pauvre, l'eau emporte une partie de cet engrais.
@@ -42,8 +44,10 @@ cards:
     kind: step
     picture: compost-heap
     sentences:
-      s7: Pour faire du compost, empilez paille, herbes vertes et fumier.
+      s7: Le compost, ce sont des herbes et du fumier bien pourris.
+      s34: Pour le faire, empilez des couches de paille, d'herbes vertes et de fumier.
       s8: Mouillez chaque couche, et montez le tas jusqu'à vos épaules.
+      s35: N'y mettez pas d'ordures de la ville non triées.
       s9: Retournez le tas toutes les deux semaines.
       s10: Attendez au moins trois mois.
       s11: Le compost mûr est noir, froid, et il sent la terre.
@@ -52,7 +56,8 @@ cards:
     picture: bed-shapes
     sentences:
       s12: Faites des planches larges d'un mètre, soit un grand pas.
-      s13: Marchez toujours dans les allées, entre les planches.
+      s36: Retournez leur terre sur 20 à 30 cm, au moins une main ouverte de profondeur.
+      s13: Marchez seulement dans les allées, larges de 50 cm, un demi-pas.
       s14: En saison des pluies, montez les planches de 20 cm, soit une main ouverte.
       s15: Sur le sable sec, faites des planches plates ou un peu creuses.
   - id: spread
@@ -60,24 +65,27 @@ cards:
     picture: compost-ration
     sentences:
       s16: Prenez une planche de 10 m², longue de dix grands pas.
-      s17: Apportez-lui 10 à 20 kg de compost mûr.
+      s17: Apportez-lui 10 à 20 kg de compost mûr, soit un ou deux grands seaux.
       s18: Mélangez le compost à la terre avant de planter.
   - id: fertiliser
     kind: step
     picture: fertiliser-place
     sentences:
-      s19: La tomate reçoit aussi de l'engrais complet, en trois fois.
-      s20: Quinze jours après la plantation, donnez 150 g par planche, environ trois poignées.
-      s21: Donnez 100 g à 45 jours, puis 100 g à 65 jours.
-      s22: Enterrez l'engrais à une largeur de main de la tige, puis arrosez.
-      s23: Évitez de donner trop d'urée, car elle fait des feuilles sans fruits.
+      s19: { text: "La tomate reçoit aussi de l'engrais complet, le NPK, en trois fois.", safety: true }
+      s20: { text: "Quinze jours après la plantation, donnez 150 g pour toute la planche, environ trois poignées.", safety: true }
+      s21: { text: "Un mois plus tard, donnez 100 g pour la planche, environ deux poignées.", safety: true }
+      s37: { text: "Vingt jours après, donnez encore deux poignées.", safety: true }
+      s22: { text: "Enterrez l'engrais à une largeur de main de la tige, puis arrosez.", safety: true }
+      s23: { text: "L'urée est l'engrais blanc : en trop, elle donne des feuilles sans fruits.", safety: true }
+      s38: { text: "Pour les autres légumes, demandez la dose au conseiller agricole.", safety: true }
+      s39: { text: Arrêtez l'engrais de l'oignon dès qu'il commence à grossir., safety: true }
   - id: fresh
     kind: mistake
     picture: fresh-manure
     sentences:
       s24: L'erreur courante, c'est de mettre du fumier frais sur les légumes.
-      s25: Il brûle les plants et apporte des microbes.
-      s26: Mettez d'abord le fumier et les fientes dans le tas de compost.
+      s25: { text: Il brûle les plants et apporte des microbes., safety: true }
+      s26: Mettez d'abord au compost le fumier et les fientes, les crottes de volaille.
   - id: recap
     kind: recap
     picture: compost-heap
@@ -85,7 +93,7 @@ cards:
       s27: Retenez trois choses.
       s28: Laissez mûrir le compost au moins trois mois.
       s29: Mélangez-le à la terre avant de planter.
-      s30: Enterrez l'engrais à une main de la tige.
+      s30: { text: Enterrez l'engrais à une main de la tige., safety: true }
   - id: task
     kind: task
     picture: compost-ration
@@ -103,7 +111,7 @@ quiz:
       b: Je le mets sur mes planches.
       c: Je le mets dans la pépinière.
     answer: a
-    explanation: Le compost mûrit pendant au moins trois mois.
+    explanation: Un tas encore chaud brûlerait vos plants. Il doit mûrir au moins trois mois.
   - id: q2
     kind: situation
     card: beds
@@ -127,6 +135,7 @@ quiz:
   - id: q4
     kind: situation
     card: fertiliser
+    safety: true
     prompt: Vous apportez l'engrais à vos tomates. Où le mettez-vous ?
     options:
       a: Sous terre, à une main de la tige.
@@ -137,6 +146,7 @@ quiz:
   - id: q5
     kind: situation
     card: fresh
+    safety: true
     prompt: Un voisin vous donne des fientes fraîches de poules. Où les mettez-vous ?
     options:
       a: Au pied des tomates.
@@ -147,6 +157,7 @@ quiz:
   - id: q6
     kind: situation
     card: fertiliser
+    safety: true
     prompt: Vos tomates ont beaucoup de feuilles et peu de fruits. Quelle est la cause probable ?
     options:
       a: Elles manquent encore d'urée.

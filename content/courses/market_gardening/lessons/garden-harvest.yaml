@@ -22,6 +22,7 @@ pictures:
   onion-harvest: Sur une planche, deux oignons sur trois ont les feuilles couchées, et une flèche mène à des oignons secs sur une étagère aérée sous un toit de paille.
   two-grades: Sous un arbre, une maraîchère trie les grosses tomates et les petites dans deux caisses basses, près d'une balance, les fruits abîmés mis à part.
   glut: Un marché avec un seul grand panier de tomates affiche 65 000 F, et le même marché encombré de paniers affiche 7 000 F.
+  one-in-four: Quatre tomates sont alignées devant un panier marqué 6 000 F, trois intactes et une écrasée, marquée d'une croix et de 1 500 F.
 cards:
   - id: crushed
     kind: problem
@@ -32,9 +33,9 @@ cards:
       s3: Le soleil a ramolli les autres.
   - id: cost
     kind: why
-    picture: crate-and-basket
+    picture: one-in-four
     sentences:
-      s4: Prenons un exemple de prix, 6 000 francs le panier.
+      s4: Par exemple, un panier de tomates se vend 6 000 francs.
       s5: Imaginez qu'une tomate sur quatre arrive gâtée.
       s6: Vous perdez alors 1 500 francs sur chaque panier.
   - id: pick
@@ -51,17 +52,19 @@ cards:
     sentences:
       s11: Cueillez le gombo jeune, quand sa pointe casse encore.
       s12: Cueillez le piment avec sa queue.
-      s13: Coupez le gboma et l'adémè à 15 cm du sol, presque une main.
+      s36: Pour le sécher, étalez-le sur une natte surélevée, jamais par terre.
+      s13: Coupez le gboma et l'adémè à 15 cm du sol, presque une main ouverte.
       s14: Ainsi, ils repoussent.
-      s15: Rincez les feuilles seulement avec une eau bonne à boire.
+      s15: { text: Rincez les feuilles seulement avec une eau bonne à boire., safety: true }
   - id: onions
     kind: step
     picture: onion-harvest
     sentences:
-      s16: Arrachez les oignons quand au moins la moitié ont les feuilles couchées.
+      s16: Arrachez les oignons quand au moins un sur deux a les feuilles couchées.
       s17: Laissez-les sécher 1 à 2 semaines.
       s18: Coupez les feuilles à 5 cm de l'oignon, soit trois doigts.
       s19: Gardez les oignons sans blessure sur une étagère bien aérée.
+      s37: Vendez vite les oignons blessés ou à gros cou, car ils pourrissent.
   - id: sort
     kind: step
     picture: two-grades
@@ -76,8 +79,8 @@ cards:
     sentences:
       s24: L'erreur courante, c'est de tout semer en même temps que les voisins.
       s25: Tout le monde récolte ensemble, et le prix tombe.
-      s26: Par exemple, un grand panier est passé de 65 000 à 7 000 francs.
-      s27: Semez plusieurs légumes, un peu toutes les 2 à 3 semaines.
+      s26: Par exemple, une année, le grand panier est tombé de 65 000 à 7 000 francs.
+      s27: Cultivez plusieurs légumes, et semez une nouvelle planche toutes les 2 à 3 semaines.
       s28: Cherchez votre acheteur avant de planter.
   - id: recap
     kind: recap
@@ -142,7 +145,7 @@ quiz:
     prompt: Quel signe montre que les oignons sont prêts ?
     options:
       a: Les feuilles sont bien droites.
-      b: La moitié ont les feuilles couchées.
+      b: Un sur deux a les feuilles couchées.
       c: Les premières fleurs sortent.
     answer: b
     explanation: Les feuilles se couchent quand l'oignon est mûr.

@@ -7,6 +7,7 @@ review:
     - Transplanting tomato at 25 to 30 days, as ICAT says; other sheets give 18 to 25.
     - The 10-second hot water dip for adémè seed, which rests on a gardening site.
     - The example price of 3,000 francs for a packet of seed, which has no source.
+    - Planting distances. Only tomato's, 60 by 50 cm, comes from ICAT; gboma cut many times may need 30 to 50 cm.
 references:
   - "Togo Ministry of Agriculture / ICAT, Techniques culturales de la tomate. https://agriculture.gouv.tg/techniques-culturales-de-la-tomate-2"
   - "Togo Ministry of Agriculture course, Culture de la tomate (unofficial copy). https://4711.kinbnakehk.tech/contenupartie/affichage1/id/11"
@@ -25,6 +26,8 @@ pictures:
   ready-seedlings: Trois plants prêts sont alignés, un plant de tomate trapu avec sa motte, un piment à six feuilles et un oignon de 15 cm près d'un crayon.
   seed-dip: À gauche des graines de gombo trempent dans un bol marqué 24 h, à droite un bâton plonge un tissu noué dans une marmite fumante hors du feu, marquée 10 s.
   thick-and-thin: Des plants serrés, longs et maigres, portent une croix, à côté de plants trapus bien espacés en lignes qui portent une coche.
+  spacing: "Quatre planches vues de dessus montrent les écarts entre lignes et entre pieds : 60 et 50 cm pour la tomate, 100 et 50 pour le piment, 80 et 50 pour le gombo, 20 et 10 pour l'oignon."
+  paid-twice: Deux sachets de graines de tomate, marqués chacun 3 000 F, sont séparés par une pépinière de plants morts marquée d'une croix.
 cards:
   - id: falling
     kind: problem
@@ -35,19 +38,18 @@ cards:
       s3: Cette maladie s'appelle la fonte des semis.
   - id: cost
     kind: why
-    picture: damping-off
+    picture: paid-twice
     sentences:
       s4: Un sachet de semence coûte par exemple 3 000 francs.
       s5: Si la pépinière meurt, vous payez deux fois.
-      s6: Et votre récolte arrive en retard.
   - id: sow
     kind: step
     picture: sowing-lines
     sentences:
-      s7: Loin des vieilles tomates, montez une planche avec du compost mûr.
-      s8: Donnez-lui un mètre de large, soit un grand pas.
-      s9: Chauffez la terre humide sous un plastique transparent, 4 à 6 semaines.
-      s10: Tracez ensuite des lignes à 20 cm, soit une main ouverte.
+      s7: Loin des vieilles tomates, faites une planche haute, avec du compost mûr.
+      s8: Donnez-lui un mètre de large, un grand pas.
+      s9: Mouillez-la, puis laissez-la au soleil sous un plastique transparent, 4 à 6 semaines.
+      s10: Retirez le plastique, et tracez des lignes tous les 20 cm, une main ouverte.
       s11: Semez une graine de tomate tous les deux doigts, à un ongle de profondeur.
   - id: protect
     kind: step
@@ -64,24 +66,36 @@ cards:
       s16: La tomate quitte la pépinière après 25 à 30 jours.
       s17: Le piment est prêt avec 6 à 8 feuilles.
       s18: L'oignon est prêt quand il est gros comme un crayon.
-      s19: Plantez en fin d'après-midi, en gardant la terre autour des racines.
+      s19: Plantez en fin d'après-midi, avec la terre autour des racines.
       s20: Arrosez tout de suite.
   - id: direct
     kind: step
     picture: seed-dip
     sentences:
       s21: Le gombo et l'adémè se sèment sans pépinière.
-      s22: Trempez les graines de gombo un jour entier dans l'eau froide.
-      s23: Pour l'adémè seulement, essayez avec une pincée de graines dans un tissu.
-      s24: Avec un bâton, plongez-le 10 secondes dans l'eau très chaude, puis laissez sécher.
+      s22: Trempez les graines de gombo un jour dans l'eau froide.
+      s36: Semez trois graines par trou, à deux doigts de profondeur, puis gardez le meilleur plant.
+      s23: Pour réveiller les graines d'adémè, essayez avec une pincée, nouée dans un tissu.
+      s24: { text: "Avec un bâton, plongez ce tissu 10 secondes dans l'eau qui vient de bouillir.", safety: true }
+      s37: Laissez sécher une nuit, puis semez.
+      s38: Ne chauffez jamais les autres graines.
       s25: { text: "Ne mangez jamais les graines d'adémè, c'est un poison.", safety: true }
+  - id: spacing
+    kind: step
+    picture: spacing
+    sentences:
+      s39: Entre deux pieds de tomate, de piment ou de gombo, laissez 50 cm, un demi-pas.
+      s40: Entre les lignes de tomate, laissez 60 cm, la longueur d'un bras.
+      s41: Écartez les lignes de gombo d'un pas normal, celles de piment d'un grand pas.
+      s42: Plantez le gboma tous les 20 cm, une main ouverte.
+      s43: Pour l'oignon, comptez une main ouverte entre les lignes, et la moitié entre les plants.
   - id: too-thick
     kind: mistake
     picture: thick-and-thin
     sentences:
       s26: L'erreur courante, c'est de semer serré et de trop arroser.
       s27: Les plants deviennent longs, maigres et malades.
-      s28: Plantez seulement les plants courts et solides, aux feuilles bien plates.
+      s28: Gardez les plants courts et solides, aux feuilles bien plates.
   - id: recap
     kind: recap
     picture: ready-seedlings
@@ -96,7 +110,7 @@ cards:
     sentences:
       s33: Cette semaine, semez en lignes un carré d'un grand pas de côté.
       s34: Couvrez-le avec un filet.
-      s35: Après une semaine, comptez les plants sortis de terre.
+      s35: Après une semaine, comptez les plants sortis.
 quiz:
   - id: q1
     kind: situation
@@ -124,7 +138,7 @@ quiz:
     prompt: Vos plants de tomate sont prêts. À quel moment les plantez-vous ?
     options:
       a: En fin d'après-midi.
-      b: En fin de matinée, au soleil.
+      b: En fin de matinée.
       c: Juste après midi.
     answer: a
     explanation: Les plants profitent de la nuit fraîche pour reprendre des forces.

@@ -6,6 +6,9 @@ review:
     - The signs and first responses for leaf curl virus, bacterial wilt, leaf miners and mites.
     - That the drawn symptoms are true enough to recognise in a garden.
     - The example price of 5,000 francs for a bottle of pesticide, which has no source.
+    - The first responses to fruit and leaf spots, onion thrips and okra flea beetles.
+    - Keeping the tomato family off a wilted bed for at least 3 years.
+    - A health worker has to check the first aid.
 references:
   - "Togo Ministry of Agriculture / ICAT, Techniques culturales de la tomate. https://agriculture.gouv.tg/techniques-culturales-de-la-tomate-2"
   - "Mensah, Mawussi and Karou, Gestion des pesticides sur les périmètres maraîchers de la zone côtière du Togo. https://www.ajol.info/index.php/jrsul/article/view/217360"
@@ -20,13 +23,15 @@ pictures:
   protected-adult: Un adulte porte gants, lunettes, masque, manches longues et pantalon sur les bottes, tandis qu'une femme enceinte et un enfant restent loin derrière la clôture.
   first-aid: Trois scènes montrent un bras lavé au savon, un œil rincé près du nombre 15, et une étiquette apportée au centre de santé.
   waiting-days: Une file de soleils va d'un pulvérisateur à un panier de gboma coché, avec un panier barré d'une croix sous chaque soleil.
+  other-signs: Quatre gros plans montrent une tomate à tache creuse, une feuille d'oignon rayée d'argent, une feuille de gombo criblée de trous et une feuille de gboma piquetée sous une fine toile.
+  tempted: Devant des plants aux feuilles trouées et jaunies, un maraîcher pense, dans une bulle, à un flacon à tête de mort.
 cards:
   - id: spraying-blind
     kind: problem
-    picture: curl-and-wilt
+    picture: tempted
     sentences:
       s1: Vos plants ont des feuilles trouées, jaunes ou fanées.
-      s2: Vous pensez tout de suite au pesticide.
+      s2: Vous pensez au pesticide, le produit de traitement.
       s3: { text: "Mais c'est un poison, pour vous et pour vos clients.", safety: true }
   - id: cost
     kind: why
@@ -37,29 +42,40 @@ cards:
       s6: D'autres fanent d'un coup, encore verts, sur une terre humide.
       s7: Aucun produit ne guérit ces deux maladies.
       s8: Arrachez vite ces plants, pour sauver les autres.
+      s37: Là où ils fanent, évitez tomate, piment et gboma pendant au moins trois ans.
   - id: inspect
     kind: step
     picture: under-the-leaf
     sentences:
-      s9: Regardez souvent sous les feuilles, car les insectes s'y cachent.
+      s9: "Regardez souvent sous les feuilles : les insectes s'y cachent."
       s10: Laissez vivre les coccinelles et les araignées.
-      s11: Elles mangent les insectes qui abîment vos légumes.
+      s11: Elles mangent ces insectes.
   - id: by-hand
     kind: step
     picture: remove-by-hand
     sentences:
       s12: Enlevez les chenilles, les feuilles attaquées et les fruits percés.
       s13: Enterrez-les loin des planches.
-      s14: Si l'attaque continue, montrez une feuille à votre conseiller agricole.
+      s14: Si l'attaque continue, montrez une feuille au conseiller.
+  - id: other-pests
+    kind: step
+    picture: other-signs
+    sentences:
+      s38: Contre les taches, attachez les tomates à des piquets, loin du sol.
+      s39: Si l'oignon porte des traits argentés, arrosez plus régulièrement.
+      s40: Si le gombo est tout troué, couvrez les jeunes plants d'un filet.
+      s41: { text: "Retirez les feuilles de gboma couvertes de fines toiles : l'insecticide aggrave souvent cette attaque.", safety: true }
   - id: product
     kind: step
     picture: protected-adult
     sentences:
       s15: { text: "S'il faut traiter, prenez un produit autorisé au Togo pour ce légume.", safety: true }
+      s42: { text: "Respectez la dose de l'étiquette, sans mélanger les produits.", safety: true }
       s16: { text: "N'utilisez jamais un produit du coton, ni l'eau de tabac.", safety: true }
       s17: { text: "Portez gants, bottes, habits longs, lunettes et vrai masque, même pour le neem.", safety: true }
       s18: { text: "Éloignez les enfants, les femmes enceintes et celles qui allaitent.", safety: true }
-      s19: { text: "Rincez trois fois le flacon vide dans le pulvérisateur, percez-le, ne le réutilisez jamais.", safety: true }
+      s19: { text: "Rincez trois fois le flacon vide, en versant l'eau dans le pulvérisateur.", safety: true }
+      s43: { text: "Percez-le, et ne le réutilisez jamais.", safety: true }
   - id: accident
     kind: step
     picture: first-aid
@@ -67,7 +83,7 @@ cards:
       s20: { text: "Si le produit vous touche, déshabillez-vous et lavez-vous au savon.", safety: true }
       s21: { text: "Rincez un œil touché pendant 15 minutes, à l'eau propre.", safety: true }
       s22: { text: "Si quelqu'un avale du produit, ne le faites pas vomir.", safety: true }
-      s23: { text: "Ne donnez ni lait, ni huile.", safety: true }
+      s23: { text: "Ne donnez ni lait, ni huile, ni alcool.", safety: true }
       s24: { text: "Dans tous ces cas, allez immédiatement au centre de santé, avec l'étiquette.", safety: true }
   - id: waiting
     kind: mistake
@@ -76,14 +92,14 @@ cards:
       s25: { text: "L'erreur grave, c'est de traiter la veille du marché.", safety: true }
       s26: { text: "Faites lire l'étiquette, qui donne les jours à attendre avant la récolte.", safety: true }
       s27: { text: "Si vous devez cueillir plus tôt, n'utilisez pas ce produit.", safety: true }
-      s28: { text: "Attention surtout au gboma, à l'adémè et au gombo.", safety: true }
+      s28: { text: "Attention au gboma, à l'adémè et au gombo, que l'on cueille souvent.", safety: true }
       s29: { text: "Laver les légumes ne remplace pas l'attente.", safety: true }
   - id: recap
     kind: recap
     picture: remove-by-hand
     sentences:
       s30: Retenez trois choses.
-      s31: Enlevez d'abord à la main ce qui est attaqué.
+      s31: Enlevez d'abord à la main les parties attaquées.
       s32: { text: "Demandez conseil et protégez-vous avant de traiter.", safety: true }
       s33: { text: "Respectez les jours d'attente avant de cueillir.", safety: true }
   - id: task

@@ -21,6 +21,8 @@ pictures:
   one-family: Un même cercle entoure quatre plants avec leurs fruits, une tomate, un piment, un gboma et une aubergine, aux feuilles pareillement tachées.
   rotation: Trois planches reliées en rond par des flèches portent la tomate en 1, le maïs en 2 et le haricot en 3.
   garden-plan: Une maraîchère dessine ses quatre planches dans un cahier, avec deux légumes par planche et une racine arrachée posée à côté.
+  lost-baskets: Cinq paniers vides près de plants de tomate jaunis, avec des billets qui s'envolent, marqués 30 000 F.
+  well-and-beds: Un puits plein vu en coupe près de trois planches vertes porte une coche, à côté d'un puits vide près de huit planches desséchées, marqué d'une croix.
 cards:
   - id: poor-place
     kind: problem
@@ -31,10 +33,10 @@ cards:
       s3: Il manque de soleil, ou l'eau y reste après la pluie.
   - id: cost
     kind: why
-    picture: bad-site
+    picture: lost-baskets
     sentences:
       s4: Un mauvais terrain demande autant de travail qu'un bon terrain.
-      s5: Prenons un exemple de prix, 6 000 francs le panier de tomates.
+      s5: Par exemple, un panier de tomates se vend 6 000 francs.
       s6: Cinq paniers perdus, ce sont 30 000 francs en moins.
   - id: choose
     kind: step
@@ -46,12 +48,13 @@ cards:
       s10: Faites une clôture contre les animaux.
   - id: water
     kind: step
-    picture: good-site
+    picture: well-and-beds
     sentences:
       s11: Votre eau doit durer jusqu'à la fin de la saison sèche.
+      s35: Près de la mer, vérifiez que l'eau du puits n'est pas salée.
       s12: Une planche, c'est une bande de terre préparée pour les légumes.
       s13: Faites seulement les planches que votre puits peut arroser.
-      s14: Commencez avec 200 m², soit 20 grands pas sur 10.
+      s14: "Si vous arrosez à la main, commencez avec 200 m² : vingt grands pas sur dix."
   - id: roots
     kind: step
     picture: root-knots
@@ -64,9 +67,11 @@ cards:
     kind: step
     picture: rotation
     sentences:
-      s19: Sur chaque planche, changez de culture pendant trois ans.
-      s20: Cultivez la tomate, puis le maïs, puis le haricot ou le soja.
-      s21: En région Maritime, semez la tomate des pluies en mai ou juin.
+      s19: Sur chaque planche, changez de culture chaque année.
+      s20: Cultivez la tomate la première année, et le maïs la deuxième.
+      s36: La troisième année, semez du haricot ou du soja.
+      s21: En région Maritime, sans arrosage au champ, semez la tomate en mai ou juin.
+      s37: Si vous pouvez arroser, semez-la dès mars ou avril.
       s22: Dans les Savanes, cultivez la tomate de novembre à mars.
       s23: Semez l'oignon en saison sèche et fraîche, de novembre à janvier.
   - id: same-family
@@ -84,12 +89,12 @@ cards:
       s28: Retenez trois choses.
       s29: Choisissez un terrain avec du soleil et de l'eau toute la saison.
       s30: Regardez les vieilles racines avant de planter.
-      s31: Après la tomate, changez de famille.
+      s31: Après la tomate, cultivez une plante d'une autre famille.
   - id: task
     kind: task
     picture: garden-plan
     sentences:
-      s32: Cette semaine, dessinez vos planches dans un cahier.
+      s32: Cette semaine, dessinez vos planches sur un carton ou dans un cahier.
       s33: Sur chaque planche, dessinez ses deux dernières cultures.
       s34: Puis arrachez quelques vieilles racines et cherchez les boules.
 quiz:
@@ -122,7 +127,7 @@ quiz:
       b: Du sorgho.
       c: De l'adémè.
     answer: b
-    explanation: Le sorgho nourrit mal les petits vers. Le gombo et l'adémè les multiplient.
+    explanation: Le sorgho prive ces petits vers de nourriture. Le gombo et l'adémè les multiplient.
   - id: q4
     kind: situation
     card: rotate

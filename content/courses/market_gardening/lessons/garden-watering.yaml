@@ -19,6 +19,7 @@ pictures:
   mulch: Une planche vue en coupe est sèche et fendue sur sa moitié nue, sombre et humide sous 5 cm de paille écartée des tiges.
   clean-water: Un puits couvert et son arrosoir portent une coche, tandis qu'un caniveau d'eau grise et un bidon à tête de mort portent chacun une croix.
   blossom-end-rot: Trois tomates sur leur branche sont vues de près, dont deux avec une large tache noire et creuse sous le fruit.
+  thirsty: Un plant de tomate fané perd ses fleurs jaunes sur une terre fendue, près de trois paniers vides.
 cards:
   - id: surface
     kind: problem
@@ -29,10 +30,10 @@ cards:
       s3: En dessous, les racines restent au sec.
   - id: cost
     kind: why
-    picture: blossom-end-rot
+    picture: thirsty
     sentences:
       s4: Un plant de tomate qui a soif perd ses fleurs et gâte ses fruits.
-      s5: Prenons un exemple de prix, 6 000 francs le panier.
+      s5: Par exemple, un panier de tomates se vend 6 000 francs.
       s6: Trois paniers perdus, ce sont 18 000 francs en moins.
   - id: amount
     kind: step
@@ -40,9 +41,10 @@ cards:
     sentences:
       s7: Avant d'arroser, enfoncez tout un doigt dans la terre.
       s8: Si le fond est sec, prenez votre arrosoir de 10 litres.
-      s9: Comptons pour une planche de 10 m², dix grands pas sur un.
-      s10: Par temps sec, les jeunes plants boivent 3 à 4 arrosoirs par jour.
-      s11: Les grands plants boivent 6 à 8 arrosoirs.
+      s9: Voici l'eau qu'il faut à une planche de 10 m², dix grands pas sur un.
+      s10: Par temps sec, donnez aux jeunes plants 3 à 4 arrosoirs par jour.
+      s11: Quand ils sont grands, donnez 6 à 8 arrosoirs par jour à la planche.
+      s35: "Pendant l'harmattan, la terre sèche plus vite : vérifiez plus souvent."
   - id: when
     kind: step
     picture: at-the-foot
@@ -58,7 +60,7 @@ cards:
     sentences:
       s17: Couvrez la terre de paille sèche, pour la garder humide.
       s18: Mettez 5 cm de paille, soit trois doigts d'épaisseur.
-      s19: Écartez un peu la paille des tiges.
+      s19: La paille ne doit pas toucher les tiges.
   - id: clean
     kind: step
     picture: clean-water
