@@ -5,6 +5,7 @@ review:
   toConfirm:
     - The whole sequence, with a Togolese health worker. It does not teach resuscitation.
     - That 118 answers and sends help in rural districts.
+    - Plastic bags over the helper's hands when there are no gloves.
 references:
   - "Hesperian, A Community Guide to Environmental Health, treatment for pesticide poisoning. https://iiab.me/modules/en-hesperian_health/en_cgeh_2012_full/page272.html"
   - "Pesticides: poisoning (farm information leaflet). http://www.fastonline.org/CD3WD_40/LSTOCK/001/SA_InfoPaks/docs/pest/pest.htm"
@@ -22,41 +23,43 @@ cards:
     kind: step
     picture: move-away
     sentences:
-      s1: { text: "Éloignez vite la personne du pesticide, au grand air.", safety: true }
-      s2: { text: "Protégez vos mains, et ne respirez pas le produit.", safety: true }
-      s3: { text: "Faites appeler le 118.", safety: true }
+      s1: { text: "Éloignez vite la personne du pesticide, et mettez-la au grand air.", safety: true }
+      s2: { text: "Couvrez vos mains avec des gants ou des sachets, et ne respirez pas le produit.", safety: true }
+      s3: { text: "Demandez à quelqu'un d'appeler les secours, au 118.", safety: true }
   - id: skin
     kind: step
     picture: wash-skin
     sentences:
-      s4: { text: "Produit sur la peau : enlevez les habits touchés.", safety: true }
+      s4: { text: "Si le produit a touché la peau, enlevez les habits salis.", safety: true }
       s5: { text: "Lavez la peau à grande eau, avec du savon.", safety: true }
   - id: eyes
     kind: step
     picture: rinse-eye
     sentences:
-      s6: { text: "Produit dans les yeux : rincez 15 minutes à l'eau propre.", safety: true }
-      s7: { text: "Puis allez au centre de santé.", safety: true }
+      s6: { text: "S'il a touché les yeux, rincez-les tout de suite à l'eau propre, pendant 15 minutes.", safety: true }
+      s7: { text: "Allez ensuite au centre de santé, même si l'œil va mieux.", safety: true }
   - id: swallowed
     kind: step
     picture: swallowed
     sentences:
-      s8: { text: "Produit avalé : partez immédiatement au centre de santé.", safety: true }
-      s9: { text: "Ne faites pas vomir.", safety: true }
+      s8: { text: "Si la personne en a avalé, partez immédiatement au centre de santé.", safety: true }
+      s19: { text: Partez même si elle se sent bien., safety: true }
+      s9: { text: Ne la faites pas vomir., safety: true }
       s10: { text: "Ne donnez ni lait, ni huile rouge, ni alcool.", safety: true }
   - id: unconscious
     kind: step
     picture: on-the-side
     sentences:
-      s11: { text: "Personne évanouie : couchez-la sur le côté.", safety: true }
-      s12: { text: "Ne donnez rien par la bouche.", safety: true }
+      s11: { text: "Si la personne est évanouie, couchez-la sur le côté.", safety: true }
+      s12: { text: Ne lui donnez rien à boire ni à manger., safety: true }
       s13: { text: "Appelez le 118 et surveillez sa respiration.", safety: true }
   - id: health-centre
     kind: step
     picture: health-centre
     sentences:
-      s14: { text: "Mal de tête, vertiges, sueurs, bave, vomissements, tremblements, respiration difficile : danger.", safety: true }
+      s14: { text: "Le mal de tête, les vertiges et les sueurs sont des signes de danger.", safety: true }
+      s20: { text: "La bave, les vomissements, les tremblements et la respiration difficile aussi.", safety: true }
       s15: { text: "Au premier signe, emmenez la personne au centre de santé.", safety: true }
       s16: { text: "Emportez l'étiquette du produit.", safety: true }
       s17: { text: "Appelez les secours au 118.", safety: true }
-      s18: { text: "Si un véhicule est là, partez sans les attendre.", safety: true }
+      s18: { text: "Si un véhicule est là, partez sans attendre les secours.", safety: true }
