@@ -24,7 +24,7 @@ export async function buildTrack(track, voices) {
     const { key, at, language } = track.lines[takes.length];
     return track.unit.faultAt(at, `Could not narrate ${key} in ${language}. ${error.message}`);
   } finally {
-    await Promise.all(Object.values(openVoices).map((voice) => voice.close()));
+    Object.values(openVoices).forEach((voice) => voice.close());
   }
 
   const { samples, cues, duration } = joinTakes(takes);

@@ -108,6 +108,9 @@ const RULES = [
   ],
   [pattern(`${START}(c?m²|m³|kg|ha|cm|mm|km|%)${END}`), (unit) => sayUnit(unit, false)],
   [pattern(`(?<![\\d,]|\\d )1 (?=(?:${FEMININE_NOUNS})${END})`), 'une '],
+  [pattern(`${START}(d)e 1 (?!à )(?=\\p{L})`, 'i'), "$1'un "],
+  [pattern(`${START}(d)e une `, 'i'), "$1'une "],
+  [/(?<=\d),(?=\d)/g, ' virgule '],
 
   // Letters and signs
   [pattern(`${START}pH${END}`), 'P H'],

@@ -1,7 +1,7 @@
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
-import { Worker } from 'node:worker_threads';
 import { ContentError } from '../content/faults.js';
 import { sha256 } from '../content/files.js';
 import { LANGUAGES } from '../content/project.js';
@@ -25,29 +25,31 @@ const commandVoice = (command) => ({
   }),
 });
 
+/** Each track gets a new engine, so that its bytes never depend on the tracks before it. */
+function openPico(files) {
+  const engine = fork(new URL('./picoProcess.js', import.meta.url), files, {
+    serialization: 'advanced',
+    execArgv: [],
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
+  const stopped = once(engine, 'exit').then(() => []);
+  return {
+    async speak(text) {
+      // A failed send means that the engine has stopped, which is reported below.
+      engine.send(text, () => {});
+      const [samples] = await Promise.race([once(engine, 'message'), stopped]);
+      if (!samples) throw new ContentError('Pico stopped. Check the two files in NUKU_PICO_DIR.');
+      return samples;
+    },
+    close: () => engine.kill(),
+  };
+}
+
 function picoVoice(directory) {
   const files = PICO_FILES.map((name) => path.resolve(directory, name));
   const missing = files.find((file) => !fs.existsSync(file));
   if (missing) throw new ContentError(`NUKU_PICO_DIR is set, but there is no file ${missing}.`);
-  return {
-    id: 'pico',
-    isCommand: false,
-    // Each track gets a new engine, so that its bytes never depend on the tracks before it.
-    open() {
-      const script = new URL('./picoWorker.js', import.meta.url);
-      const worker = new Worker(script, { workerData: { files }, execArgv: [] });
-      return {
-        async speak(text) {
-          worker.postMessage(text);
-          const [samples] = await once(worker, 'message').catch((error) => {
-            throw new ContentError(`The Pico voice stopped: ${error.message}`);
-          });
-          return samples;
-        },
-        close: () => worker.terminate(),
-      };
-    },
-  };
+  return { id: 'pico', isCommand: false, open: () => openPico(files) };
 }
 
 /**

@@ -1,6 +1,6 @@
-// A worker thread that speaks each text it is sent through SVOX Pico's C API.
+// A child process that speaks each text it is sent through SVOX Pico's C API. It is not a worker
+// thread, because Node 20 can crash when threads that run this engine are ended.
 import fs from 'node:fs';
-import { parentPort, workerData } from 'node:worker_threads';
 import loadPico from '@echogarden/svoxpico-wasm';
 import { SOUND } from './sound.js';
 
@@ -63,5 +63,5 @@ function speak(engine, text) {
   return Float32Array.from(samples);
 }
 
-const engine = startEngine(workerData.files);
-parentPort.on('message', (text) => parentPort.postMessage(speak(engine, text)));
+const engine = startEngine(process.argv.slice(2));
+process.on('message', (text) => process.send(speak(engine, text)));
