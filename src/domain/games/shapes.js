@@ -1,0 +1,16 @@
+// Checks of a saved game's shape. They run on every turn, where Yup would cost more than the turn.
+
+export const isText = (value) => typeof value === 'string';
+export const isFlag = (value) => typeof value === 'boolean';
+export const isWhole = Number.isSafeInteger;
+export const isNumber = Number.isFinite;
+
+const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+
+export const oneOf = (values) => (value) => values.includes(value);
+export const orNull = (isValid) => (value) => value === null || isValid(value);
+export const listOf = (isValid) => (value) => Array.isArray(value) && value.every(isValid);
+export const tableOf = (isValid) => (value) =>
+  isObject(value) && Object.values(value).every(isValid);
+export const shape = (fields) => (value) =>
+  isObject(value) && Object.entries(fields).every(([name, isValid]) => isValid(value[name]));
