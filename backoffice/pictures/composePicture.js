@@ -12,10 +12,15 @@ import {
 
 function inlineParts(root, parts) {
   const defs = parseSvg('<defs/>');
+  const own = new Set(listElements(root).map((element) => element.getAttribute('id')));
   const known = new Set();
   const include = (element) => {
     for (const child of listElements(element)) known.add(child.getAttribute('id'));
     for (const id of listReferences(element)) {
+      if (element !== root && own.has(id))
+        throw new Error(
+          `its own #${id} hides a part that #${element.getAttribute('id')} needs; rename it`,
+        );
       if (known.has(id)) continue;
       if (!parts.has(id)) throw new Error(`there is no part #${id}`);
       include(defs.appendChild(parts.get(id).element.cloneNode(true)));

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { composePicture } from './composePicture.js';
 
 const ENCODINGS = {
-  webp: { quality: 60, effort: 5, preset: 'drawing', smartSubsample: true },
+  webp: { quality: 50, effort: 5, preset: 'drawing', smartSubsample: true },
   png: {},
   jpeg: { quality: 78, mozjpeg: true },
 };

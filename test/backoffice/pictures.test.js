@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { after, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { composePicture } from '../../backoffice/pictures/composePicture.js';
+import { composePicture, composeSource } from '../../backoffice/pictures/composePicture.js';
 import { drawContactSheet } from '../../backoffice/pictures/contactSheet.js';
 import { drawLabel } from '../../backoffice/pictures/drawLabel.js';
+import { readParts } from '../../backoffice/pictures/readParts.js';
 import { renderPicture } from '../../backoffice/pictures/renderPicture.js';
 
 const root = mkdtempSync(join(tmpdir(), 'nuku-pictures-'));
@@ -43,6 +45,7 @@ test('a fault names the file and its cause', () => {
     /more\.svg: .*#block is defined twice/,
   );
   assert.throws(() => compose('<use href="#roof"/>'), /b\.svg: there is no part #roof/);
+  assert.throws(() => compose('<g id="block"/><use href="#wall"/>'), /own #block hides a part/);
   assert.throws(() => compose('<text>3</text>'), /b\.svg: <text>/);
   assert.throws(() => compose('<label>3 sacs</label>'), /b\.svg: .*"sacs"/);
   assert.throws(() => compose('<label size="9px">3</label>'), /b\.svg: .*plain numbers/);
@@ -98,4 +101,14 @@ test('a contact sheet puts four phone-size pictures in a row', async () => {
     await drawContactSheet(makeContent(files), ['a']),
   ).metadata();
   assert.deepEqual([Math.floor(width / 328), Math.floor(height / 246)], [4, 2]);
+});
+
+test('every part of the kit composes, and the guide lists it with its box', () => {
+  const parts = readParts(fileURLToPath(new URL('../../content', import.meta.url)));
+  const guide = readFileSync(new URL('../../docs/drawing-pictures.md', import.meta.url), 'utf8');
+  assert.ok(parts.has('tick'));
+  for (const [id, { element }] of parts) {
+    assert.ok(composeSource(svg(`<use href="#${id}"/>`), parts).includes(` id="${id}"`));
+    assert.match(guide, new RegExp(`[\`#]${id}[\`)].*${element.getAttribute('data-box')}`), id);
+  }
 });
