@@ -6,6 +6,7 @@
  *   failedReads    how many of the next storage reads throw
  *   readDelayMs    how long the next storage read takes
  *   isStorageFull  storage writes throw
+ *   fontScale      the text size that the phone reports
  *   fileDelayMs    how long finding a file takes
  */
 export const controls = (globalThis.nukuDev ??= {});

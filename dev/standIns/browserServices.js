@@ -19,6 +19,7 @@ export const createBrowserServices = () => ({
   photos: photoService,
   ...createFileStandIns(openIndexedTable('nuku-files'), controls),
   backupFiles: backupFileStandIn,
+  display: { fontScale: () => controls.fontScale ?? 1 },
   secrets: secretStandIn,
   sharing: { share: async (uri) => window.open(uri) },
   storage: createStorageStandIn(openIndexedTable('nuku-storage'), controls),

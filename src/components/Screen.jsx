@@ -4,7 +4,7 @@ import { colors } from '../constants/colors.js';
 import { space } from '../constants/layout.js';
 
 /** A scrolling page. `banner` runs edge to edge above it, and `footer` stays in place below. */
-export default function Screen({ banner, footer, children, ...props }) {
+export default function Screen({ banner, footer, isDense, children, ...props }) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.page, footer && styles.withFooter, { paddingBottom: insets.bottom }]}>
@@ -16,7 +16,7 @@ export default function Screen({ banner, footer, children, ...props }) {
         {...props}
       >
         {banner}
-        <View style={styles.content}>{children}</View>
+        <View style={[styles.content, isDense && styles.dense]}>{children}</View>
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>
@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   withFooter: { backgroundColor: colors.card },
   scroll: { flexGrow: 1 },
   content: { flexGrow: 1, padding: space.lg, gap: space.md },
+  dense: { paddingVertical: space.md, gap: space.sm },
   footer: {
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

@@ -11,13 +11,11 @@ export function useVoice() {
   const navigation = useNavigation();
   const playback = useSelector((state) => selectPlayback(state, owner));
   const stop = useCallback(() => dispatch(hush(owner)), [dispatch, owner]);
-  const say = useCallback(
-    (speech) => {
-      if (navigation.isFocused()) dispatch(speak({ ...speech, owner }));
-    },
-    [dispatch, navigation, owner],
-  );
-
   useFocusEffect(useCallback(() => stop, [stop]));
-  return { ...playback, say, stop };
+
+  function start(createThunk) {
+    if (navigation.isFocused()) dispatch(createThunk(owner));
+  }
+
+  return { ...playback, start, stop, say: (speech) => start(() => speak({ ...speech, owner })) };
 }

@@ -9,7 +9,7 @@ import { farmRoutes } from './routes/farmRoutes.js';
 import { forumRoutes } from './routes/forumRoutes.js';
 import { gameRoutes } from './routes/gameRoutes.js';
 import { homeRoutes } from './routes/homeRoutes.js';
-import { learnRoutes } from './routes/learnRoutes.js';
+import { learnerRoutes, learnRoutes } from './routes/learnRoutes.js';
 import { libraryRoutes } from './routes/libraryRoutes.js';
 import { settingsRoutes } from './routes/settingsRoutes.js';
 import ScreenFrame from './ScreenFrame.jsx';
@@ -22,6 +22,7 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 const ROUTES = [
   homeRoutes,
   learnRoutes,
+  learnerRoutes,
   gameRoutes,
   farmRoutes,
   forumRoutes,

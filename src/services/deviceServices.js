@@ -2,6 +2,7 @@ import { audioService } from './audioService.js';
 import { backupFileService } from './backupFileService.js';
 import { clockService } from './clockService.js';
 import DatePicker from './DatePicker.jsx';
+import { displayService } from './displayService.js';
 import { downloadService } from './downloadService.js';
 import { fileService } from './fileService.js';
 import { networkService } from './networkService.js';
@@ -16,6 +17,7 @@ export const createDeviceServices = () => ({
   audio: audioService,
   backupFiles: backupFileService,
   clock: clockService,
+  display: displayService,
   downloads: downloadService,
   files: fileService,
   network: networkService,

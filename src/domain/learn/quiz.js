@@ -12,12 +12,12 @@ export const isRightAnswer = (question, optionId) => rightOption(question).id ==
 export const arrangeOptions = (question, seed) =>
   shuffle(question.lines.options, createRandom(`${seed}/${question.id}`));
 
-export const findOpenQuestion = (questions, answers) =>
-  questions.find(({ id }) => !(id in answers));
+export const listOpenQuestions = (questions, answers) =>
+  questions.filter(({ id }) => !(id in answers));
 
 /** Null until every question is answered. Rounds down, so that rounding never passes anyone. */
 export function markQuiz(questions, answers) {
-  if (findOpenQuestion(questions, answers)) return null;
+  if (listOpenQuestions(questions, answers).length > 0) return null;
   const missedIds = questions
     .filter((question) => !isRightAnswer(question, answers[question.id]))
     .map(({ id }) => id);

@@ -1,26 +1,33 @@
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText.jsx';
-import Banner from '../../components/Banner.jsx';
-import OfflineBadge from '../../components/OfflineBadge.jsx';
+import { useSelector } from 'react-redux';
+import Button from '../../components/Button.jsx';
+import ContinueCard from '../../components/ContinueCard.jsx';
 import Screen from '../../components/Screen.jsx';
-import { colors } from '../../constants/colors.js';
-import { useIsOnline } from '../../hooks/useDeviceState.js';
+import { useNextStep } from '../../hooks/useNextStep.js';
+import { selectCourses } from '../../store/lessons/courseSelectors.js';
+import DownloadSummary from './DownloadSummary.jsx';
+import HomeBanner from './HomeBanner.jsx';
+import HomeStats from './HomeStats.jsx';
 import HomeTiles from './HomeTiles.jsx';
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const banner = (
-    <Banner>
-      <AppText role="heading" variant="display" color={colors.lime}>
-        {t('home.greeting')}
-      </AppText>
-      {!isOnline && <OfflineBadge />}
-    </Banner>
-  );
+  const courses = useSelector(selectCourses);
+  const nextStep = useNextStep();
+  const open = (route) => navigation.navigate(route);
   return (
-    <Screen banner={banner}>
-      <HomeTiles onOpen={navigation.navigate} />
+    <Screen isDense banner={<HomeBanner onOpen={open} />}>
+      {nextStep && <ContinueCard {...nextStep} />}
+      <DownloadSummary hasCourses={courses.length > 0} onPress={() => open('PackList')} />
+      <HomeTiles onOpen={open} />
+      <Button
+        isLarge
+        variant="danger"
+        icon="medkit"
+        label={t('home.firstAid')}
+        onPress={() => open('FirstAid')}
+      />
+      {courses.length > 0 && <HomeStats courses={courses} />}
     </Screen>
   );
 }

@@ -38,12 +38,12 @@ export default function HomeTiles({ onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   // Two to a row, or one when large text makes a name too wide for half the screen.
   tile: {
     ...cardSurface,
     flexGrow: 1,
-    minWidth: '46%',
+    minWidth: '48%',
     maxWidth: '100%',
     alignItems: 'center',
     gap: space.xs,

@@ -56,7 +56,9 @@ export function createNarrator(audio, report) {
     Object.assign(current, { isSeeking: true, hasStarted: false });
     audio.pause();
     if (index !== current.index) enterLine(index);
-    await audio.seek(Math.max(0, current.lines[index].cue[0] - LEAD_SECONDS));
+    // A lesson's track opens with its spoken title.
+    const start = current.title && index === 0 ? 0 : current.lines[index].cue[0];
+    await audio.seek(Math.max(0, start - LEAD_SECONDS));
     if (speech !== current) return;
     current.isSeeking = false;
     audio.setRate(current.rate);

@@ -46,6 +46,7 @@ export const progressSlice = createSlice({
     },
     lessonListened(state, { payload }) {
       touchLesson(state, payload).isListened = true;
+      state.places[payload.learnerId] = { lessonId: payload.lessonId, sentenceId: null };
     },
     taskMarked(state, { payload }) {
       touchLesson(state, payload).isTaskDone = payload.isDone;

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../constants/colors.js';
+import { cardSurface, space } from '../constants/layout.js';
+import AppText from './AppText.jsx';
+import IconDisc from './IconDisc.jsx';
+import Picture from './Picture.jsx';
+import Touchable from './Touchable.jsx';
+
+/** The one obvious next step, on Home and in Learn. See useNextStep. */
+export default function ContinueCard({ title, isQuiz, hasBegun, source, onPress }) {
+  const { t } = useTranslation();
+  const lessonKey = hasBegun ? 'learn.continueLesson' : 'learn.start';
+  const action = t(isQuiz ? 'learn.takeQuiz' : lessonKey);
+  return (
+    <Touchable
+      testID="continue"
+      aria-label={`${action} : ${title}`}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.cover}>
+        <Picture source={source} style={styles.picture} />
+        <IconDisc name={isQuiz ? 'help' : 'play'} ground={colors.forest} color={colors.lime} />
+      </View>
+      <View style={styles.words}>
+        <AppText variant="heading">{action}</AppText>
+        <AppText variant="caption">{title}</AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...cardSurface,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    backgroundColor: colors.lime,
+  },
+  cover: { width: 72, height: 72, alignItems: 'center', justifyContent: 'center' },
+  picture: { position: 'absolute', width: 72, aspectRatio: 1 },
+  words: { flex: 1 },
+});

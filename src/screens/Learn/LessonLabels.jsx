@@ -1,0 +1,13 @@
+import LanguageLabels from '../../components/LanguageLabels.jsx';
+import { useLanguage } from '../../hooks/useLanguage.js';
+
+export default function LessonLabels({ lesson, voice }) {
+  const { language } = useLanguage();
+  return (
+    <LanguageLabels
+      isFrenchFallback={lesson.textLanguage !== language}
+      isDraft={lesson.isDraft}
+      voiceLanguages={voice && voice.language !== language ? [voice.language] : []}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import Loading from '../../components/Loading.jsx';
+import Screen from '../../components/Screen.jsx';
+import { useThunkValue } from '../../hooks/useThunkValue.js';
+import LessonUnavailable from './LessonUnavailable.jsx';
+
+/** Dispatches `read(lessonId)` and hands the result to its child, a function. */
+export default function LessonLoader({ read, lessonId, children }) {
+  const { value, hasFailed } = useThunkValue(read, lessonId);
+  if (value) return children(value);
+  return hasFailed ? (
+    <Screen>
+      <LessonUnavailable lessonId={lessonId} />
+    </Screen>
+  ) : (
+    <Loading />
+  );
+}

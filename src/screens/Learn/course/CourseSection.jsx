@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText.jsx';
+import Icon from '../../../components/Icon.jsx';
+import IconDisc from '../../../components/IconDisc.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Touchable from '../../../components/Touchable.jsx';
+import { colors } from '../../../constants/colors.js';
+import { space, target } from '../../../constants/layout.js';
+import { TOPIC_ICONS } from '../../../constants/topics.js';
+import { useLanguage } from '../../../hooks/useLanguage.js';
+import PictureCard from '../PictureCard.jsx';
+import CompletionButton from './CompletionButton.jsx';
+import PassedBar from './PassedBar.jsx';
+
+export default memo(function CourseSection({ course }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { language } = useLanguage();
+  const { topic } = course;
+  return (
+    <View style={styles.section}>
+      <Touchable
+        testID={`course-${topic}`}
+        aria-label={course.title}
+        onPress={() => navigation.navigate('CoursePath', { topic })}
+        style={styles.heading}
+      >
+        <IconDisc name={TOPIC_ICONS[topic]} ground={colors.forestLight} color={colors.lime} />
+        <AppText variant="title" style={styles.title}>
+          {course.title}
+        </AppText>
+        <Icon name="chevron-forward" color={colors.muted} />
+      </Touchable>
+      {course.language !== language && (
+        <Notice
+          icon="language"
+          message={t('learn.otherLanguage')}
+          action={{
+            icon: 'arrow-down-circle',
+            label: t('packs.download'),
+            isLarge: true,
+            onPress: () => navigation.navigate('PackList'),
+          }}
+        />
+      )}
+      <CompletionButton course={course} />
+      {course.modules.map(({ id, title, lessons }) => (
+        <PictureCard
+          key={id}
+          testID={`module-${id}`}
+          picture={lessons[0].picture}
+          onPress={() => navigation.navigate('CoursePath', { topic, moduleId: id })}
+        >
+          <AppText variant="label">{title}</AppText>
+          <PassedBar lessons={lessons} />
+        </PictureCard>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: target.large },
+  title: { flex: 1 },
+});

@@ -1,0 +1,10 @@
+export { default as CompletionScreen } from './course/CompletionScreen.jsx';
+export { default as CoursePathScreen } from './course/CoursePathScreen.jsx';
+export { default as FirstAidScreen } from './FirstAidScreen.jsx';
+export { default as LearnScreen } from './LearnScreen.jsx';
+export { default as LessonScreen, default as FirstAidCardScreen } from './lesson/LessonScreen.jsx';
+export { default as LessonSearchScreen } from './LessonSearchScreen.jsx';
+export { default as QuizResultScreen } from './quiz/QuizResultScreen.jsx';
+export { default as QuizScreen } from './quiz/QuizScreen.jsx';
+export { default as ReviewResultScreen } from './quiz/ReviewResultScreen.jsx';
+export { default as ReviewScreen } from './quiz/ReviewScreen.jsx';

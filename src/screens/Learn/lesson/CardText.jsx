@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText.jsx';
+import Icon from '../../../components/Icon.jsx';
+import InfoRow from '../../../components/InfoRow.jsx';
+import Touchable from '../../../components/Touchable.jsx';
+import { colors } from '../../../constants/colors.js';
+import { space, target } from '../../../constants/layout.js';
+import { useFollowScroll } from '../../../hooks/useFollowScroll.js';
+import LessonLabels from '../LessonLabels.jsx';
+import LessonUnavailable from '../LessonUnavailable.jsx';
+import LineText from '../LineText.jsx';
+import TaskCheck from './TaskCheck.jsx';
+
+const KIND_ICONS = { mistake: 'close-circle', recap: 'bulb', task: 'footsteps' };
+
+/** One card's sentences. The one being spoken is lit, and tapping another plays from there. */
+export default function CardText({ card, player }) {
+  const { t } = useTranslation();
+  const { lesson, sentences, position } = player;
+  const current = sentences[position];
+  const { scroller, track } = useFollowScroll(current.id);
+  const isLastCard = card === lesson.cards.at(-1);
+
+  return (
+    <ScrollView style={styles.scroll} contentContainerStyle={styles.content} {...scroller}>
+      {player.hasFailed && <LessonUnavailable lessonId={lesson.id} />}
+      <InfoRow icon={KIND_ICONS[card.kind] ?? 'book'} variant="label" color={colors.forestLight}>
+        {KIND_ICONS[card.kind] ? t(`learn.cardKind.${card.kind}`) : lesson.title}
+      </InfoRow>
+      <LessonLabels lesson={lesson} voice={lesson.voice} />
+      {card.sentences.map((line) => (
+        <Touchable
+          key={line.id}
+          testID={line === current ? 'current-sentence' : undefined}
+          onPress={() => player.moveTo(sentences.indexOf(line), true)}
+          style={[styles.sentence, line === current && styles.current]}
+          {...track(line.id)}
+        >
+          <LineText line={line} isTranslated={lesson.textLanguage !== 'fr'} />
+          {line.isSafety && <Icon name="warning" size={20} color={colors.orange} />}
+        </Touchable>
+      ))}
+      {card.kind === 'task' && <TaskCheck lessonId={lesson.id} />}
+      {isLastCard && (
+        <AppText variant="caption" color={colors.muted}>
+          {[
+            lesson.voice?.isSynthetic && t('learn.syntheticVoice'),
+            !lesson.isReviewed && t('learn.unreviewed'),
+          ]
+            .filter(Boolean)
+            .join(' ')}
+        </AppText>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flex: 1 },
+  content: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+  sentence: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: target.large,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderLeftWidth: space.xs,
+    borderLeftColor: 'transparent',
+    borderRadius: space.xs,
+  },
+  current: { backgroundColor: colors.limePale, borderLeftColor: colors.forestLight },
+});

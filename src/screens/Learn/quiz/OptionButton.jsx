@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Icon from '../../../components/Icon.jsx';
+import Touchable from '../../../components/Touchable.jsx';
+import { colors } from '../../../constants/colors.js';
+import { cardSurface, space } from '../../../constants/layout.js';
+import LessonPicture from '../LessonPicture.jsx';
+import LineText from '../LineText.jsx';
+
+// A mark belongs to a place on the screen, never to an option, so it gives nothing away.
+const MARKS = [
+  { name: 'ellipse', color: colors.blue },
+  { name: 'square', color: colors.orange },
+  { name: 'triangle', color: colors.purple },
+];
+
+const VERDICTS = {
+  right: { name: 'checkmark-circle', color: colors.success },
+  wrong: { name: 'close-circle', color: colors.error },
+};
+
+/** `verdict` is right or wrong once the question is answered, for the options that it concerns. */
+export default function OptionButton({ option, place, isChosen, isSpoken, verdict, ...props }) {
+  const { t } = useTranslation();
+  const mark = MARKS[place];
+  const name = option.picture?.alt ?? option.text;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={verdict ? `${t(`quiz.${verdict}Option`)} : ${name}` : name}
+      testID={isSpoken ? 'spoken-option' : undefined}
+      style={[
+        styles.option,
+        isChosen && { borderColor: mark.color },
+        isSpoken && styles.spoken,
+        styles[verdict],
+      ]}
+      {...props}
+    >
+      <Icon size={32} {...mark} />
+      <View style={styles.body}>
+        {option.picture ? (
+          <LessonPicture picture={option.picture} style={styles.picture} />
+        ) : (
+          <LineText line={option} />
+        )}
+      </View>
+      <Icon
+        size={28}
+        {...(VERDICTS[verdict] ?? {
+          name: isChosen ? 'radio-button-on' : 'radio-button-off',
+          color: isChosen ? mark.color : colors.outline,
+        })}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    ...cardSurface,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 68,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 3,
+    borderColor: 'transparent',
+  },
+  body: { flex: 1 },
+  picture: { alignSelf: 'center', width: '100%', maxWidth: 168, borderRadius: space.sm },
+  spoken: { backgroundColor: colors.limePale, boxShadow: `0 0 0 3px ${colors.limeDark}` },
+  right: { borderColor: colors.success, backgroundColor: colors.successPale },
+  wrong: { borderColor: colors.error, backgroundColor: colors.errorPale },
+});

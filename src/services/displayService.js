@@ -1,0 +1,3 @@
+import { PixelRatio } from 'react-native';
+
+export const displayService = { fontScale: () => PixelRatio.getFontScale() };
