@@ -28,8 +28,3 @@ export function formatInstant(instant) {
   const date = new Date(instant);
   return `${formatDay(toDay(date))} ${pad(date.getHours())}:${pad(date.getMinutes())}`;
 }
-
-export function formatDuration(seconds) {
-  const whole = Math.floor(seconds);
-  return `${Math.floor(whole / 60)}:${pad(whole % 60)}`;
-}

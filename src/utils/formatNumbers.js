@@ -19,3 +19,8 @@ export const formatPercent = (percent) => formatQuantity(percent, '%', 0);
 
 /** Rounds up, so that a download never costs more than it showed. */
 export const formatMegabytes = (bytes) => formatQuantity(Math.ceil(bytes / 1e5) / 10, 'Mo', 1);
+
+export function formatDuration(seconds) {
+  const whole = Math.floor(seconds);
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}
