@@ -6,16 +6,16 @@ const SHARED_FOLDERS = ['parts', 'games'];
 
 /** Each place where a unit shows a picture: `[{ ref, at }]`. */
 export function listPictureUses({ id, kind, data }) {
-  const use = ({ picture }, ...at) =>
+  const usesOf = ({ picture }, ...at) =>
     picture ? [{ ref: pictureRef(id, picture), at: [...at, 'picture'] }] : [];
-  if (kind === 'course') return use(data);
+  if (kind === 'course') return usesOf(data);
   if (kind !== 'lesson') return [];
   return [
-    ...data.cards.flatMap((card, index) => use(card, 'cards', index)),
+    ...data.cards.flatMap((card, index) => usesOf(card, 'cards', index)),
     ...data.quiz.flatMap((question, index) => [
-      ...use(question, 'quiz', index),
+      ...usesOf(question, 'quiz', index),
       ...Object.entries(question.options).flatMap(([letter, option]) =>
-        use(option, 'quiz', index, 'options', letter),
+        usesOf(option, 'quiz', index, 'options', letter),
       ),
     ]),
   ];
