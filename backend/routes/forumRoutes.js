@@ -1,0 +1,69 @@
+import { HttpsError } from 'firebase-functions/https';
+import { object, string } from 'yup';
+import { forumCall } from '../middleware/forumCall.js';
+import { readPhoto } from '../middleware/readPhoto.js';
+import { validate } from '../middleware/validate.js';
+import { enrolMember, findMember } from '../models/members.js';
+import { addReport } from '../models/moderation.js';
+import { CURSOR_PATTERN } from '../models/paging.js';
+import { addReply, addTopic, ID_PATTERN } from '../models/posting.js';
+import { findThread, findTopics } from '../models/reading.js';
+import { CATEGORIES, FILTERS, UPLOAD_SECONDS } from '../shared/forumLimits.js';
+import { memberSchema, replySchema, searchSchema, topicSchema } from '../shared/forumSchemas.js';
+
+const text = string().strict();
+const id = text.required().matches(ID_PATTERN);
+const clientId = text.required().matches(/^[\w-]{1,64}$/);
+const cursor = text.matches(CURSOR_PATTERN);
+
+function orNotFound(result) {
+  if (!result) throw new HttpsError('not-found', 'It does not exist, or has been hidden.');
+  return result;
+}
+
+/** The caller's member record. The first call makes it, from the name in their token. */
+async function identify({ uid, name }) {
+  const member = await findMember(uid);
+  const { displayName } = validate(memberSchema, { displayName: member.displayName ?? name });
+  return { ...member, displayName, code: member.code ?? (await enrolMember(uid, displayName)) };
+}
+
+export const joinForum = forumCall({ name: 'joinForum', schema: object() }, identify);
+
+export const listTopics = forumCall(
+  {
+    name: 'listTopics',
+    schema: searchSchema.shape({
+      category: text.oneOf(CATEGORIES),
+      filter: text.oneOf(FILTERS),
+      cursor,
+    }),
+  },
+  ({ uid }, request) => findTopics(uid, request),
+);
+
+export const getTopic = forumCall(
+  { name: 'getTopic', schema: object({ topicId: id, cursor }) },
+  async ({ uid }, request) => orNotFound(await findThread(uid, request)),
+);
+
+export const createTopic = forumCall(
+  {
+    name: 'createTopic',
+    schema: topicSchema.shape({ clientId, photo: text.min(1) }),
+    timeoutSeconds: UPLOAD_SECONDS,
+    memory: '1GiB',
+  },
+  async (caller, { photo, ...topic }) =>
+    addTopic(await identify(caller), { ...topic, photo: photo && (await readPhoto(photo)) }),
+);
+
+export const createPost = forumCall(
+  { name: 'createPost', schema: replySchema.shape({ topicId: id, clientId }) },
+  async (caller, reply) => orNotFound(await addReply(await identify(caller), reply)),
+);
+
+export const reportPost = forumCall(
+  { name: 'reportPost', schema: object({ postId: id }) },
+  async (caller, { postId }) => orNotFound(await addReport(await identify(caller), postId)),
+);
