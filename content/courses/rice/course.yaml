@@ -72,7 +72,7 @@ calendar:
     fromDay: 33
     toDay: 41
     lesson: rice-fertiliser
-    text: "Allez voir votre riz : de nouvelles tiges, puis l'épi naissant, annoncent chaque apport d'urée."
+    text: "Allez voir les tiges : l'urée se donne quand elles se multiplient, puis quand l'épi naît."
   - id: second-weeding
     fromDay: 42
     toDay: 50
@@ -102,14 +102,19 @@ calendar:
     fromDay: 85
     toDay: 93
     lesson: rice-water
-    text: "Allez voir les épis : en fleur ou en lait, ils ont encore besoin d'eau."
+    text: "Allez voir les épis : tant qu'ils fleurissent ou se remplissent, il leur faut de l'eau."
   - id: ripening
     fromDay: 94
     toDay: 104
     lesson: rice-harvest
-    text: "Allez voir les grains : protégez-les des oiseaux et, s'ils jaunissent, préparez la récolte."
-  - id: harvest
+    text: "Allez voir les grains : chassez les oiseaux, et récoltez si 8 sur 10 sont jaunes."
+  - id: draining
     fromDay: 105
+    toDay: 112
+    lesson: rice-water
+    text: "Allez voir s'il reste de l'eau au champ : videz-la 10 jours avant la récolte."
+  - id: harvest
+    fromDay: 113
     toDay: 122
     lesson: rice-harvest
     text: "Allez voir le riz encore sur pied : coupez quand 8 grains sur 10 sont jaunes."

@@ -1,18 +1,21 @@
 id: rice-diseases
 title: Les maladies du riz
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - The symptom drawings, which a plant health specialist should replace with checked photographs. The lesson tells farmers not to diagnose from them.
     - The advice on bacterial blight, for which no source was read.
 references:
-  - "Infonet-Biovision, Rice yellow mottle virus. https://infonet-biovision.org/PlantHealth/MinorPests/rice-yellow-mottle-virus"
-  - "Pacific Pests, Pathogens and Weeds, Rice blast (also gives pesticide advice that must not be copied). https://apps.lucidcentral.org/pppw_v12/text/web_mini/entities/rice_blast_252.htm"
-  - "IRRI Rice Knowledge Bank, Rice yellow mottle virus. http://knowledgebank.irri.org/training/fact-sheets/pest-management/diseases/item/rice-yellow-mottle-virus-fact-sheet"
-  - "Blast (Leaf and Collar), diagnostic key based on the IRRI fact sheet. https://keyserver.lucidcentral.org/key-server/data/0e090d01-0209-460e-810c-0d060708030c/media/Html/Blast_(Leaf_and_Collar).htm"
-  - "Rice Today, Beware of bronzing. https://ricetoday.irri.org/beware-of-bronzing/"
-  - "Sahrawat et al. 2002, rice tolerance of iron toxicity in West Africa. https://ejournals.ph/article.php?id=8522"
+  - Infonet-Biovision, Rice yellow mottle virus. https://infonet-biovision.org/PlantHealth/MinorPests/rice-yellow-mottle-virus
+  - Pacific Pests, Pathogens and Weeds, Rice blast (also gives pesticide advice that must not be copied). https://apps.lucidcentral.org/pppw_v12/text/web_mini/entities/rice_blast_252.htm
+  - IRRI Rice Knowledge Bank, Rice yellow mottle virus. http://knowledgebank.irri.org/training/fact-sheets/pest-management/diseases/item/rice-yellow-mottle-virus-fact-sheet
+  - Blast (Leaf and Collar), diagnostic key based on the IRRI fact sheet. https://keyserver.lucidcentral.org/key-server/data/0e090d01-0209-460e-810c-0d060708030c/media/Html/Blast_(Leaf_and_Collar).htm
+  - Rice Today, Beware of bronzing. https://ricetoday.irri.org/beware-of-bronzing/
+  - Sahrawat et al. 2002, rice tolerance of iron toxicity in West Africa. https://ejournals.ph/article.php?id=8522
 pictures:
   sick-patch: Un cultivateur photographie un rond de plants jaunes et courts au milieu d'une rizière verte.
   hunger: Une touffe de riz pâle, dont les vieilles feuilles du bas sont uniformément jaunes, sans aucune tache.
@@ -23,6 +26,7 @@ pictures:
   head-spotted: Un épi courbé aux grains couverts de taches brunes.
   head-dark-neck: Un épi aux grains pâles et plats, avec le cou noir.
   head-golden: Un épi courbé aux grains dorés, de couleur unie.
+  wrong-remedy: Devant une touffe de riz jaune, un sac d'urée et un pulvérisateur barrés d'une croix, et un conseiller qui examine une feuille, avec une coche.
 cards:
   - id: problem
     kind: problem
@@ -36,23 +40,29 @@ cards:
     picture: hunger
     sentences:
       s4: Se tromper de remède, c'est perdre son argent, puis ses sacs.
+      s34: Une maladie grave peut prendre un sac sur 10, et parfois tous.
       s5: Un riz qui a faim jaunit sans taches, en commençant par les vieilles feuilles.
-      s6: Désherbez-le, puis donnez l'urée prévue.
+      s6:
+        text: Désherbez-le, puis donnez l'urée prévue.
+        safety: true
       s7: Les maladies, elles, touchent le plateau comme le bas-fond et le périmètre irrigué.
   - id: blast
     kind: step
     picture: blast
     sentences:
       s8: La pyriculariose fait des taches pointues, grises au milieu et brunes autour.
-      s9: Elle noircit aussi le cou de l'épi, qui reste vide mais bien attaché.
-      s10: Arrêtez l'urée et, en bas-fond, gardez l'eau dans le casier.
-      s11: La prochaine fois, semez une variété résistante.
+      s9: Cette maladie noircit aussi le cou, juste sous l'épi.
+      s35: L'épi reste vide, mais bien attaché.
+      s10:
+        text: Arrêtez l'urée et, en bas-fond, gardez l'eau dans le casier.
+        safety: true
+      s11: La prochaine fois, semez une variété qui résiste à cette maladie.
   - id: mottle
     kind: step
     picture: mottle
     sentences:
       s12: La panachure jaune fait des traits jaunes sur les jeunes feuilles, et le plant reste petit.
-      s13: Aucun produit ne la guérit, et elle peut prendre toute la récolte.
+      s13: Aucun produit ne la guérit.
       s14: Arrachez les premiers plants malades.
       s15: Travaillez ce coin en dernier, puis lavez vos outils.
       s16: Après la récolte, détruisez les repousses et changez de variété.
@@ -61,22 +71,29 @@ cards:
     picture: two-leaves
     sentences:
       s17: "Des taches rondes et brunes signalent souvent un sol pauvre : prévoyez compost et NPK."
-      s18: Des feuilles qui sèchent depuis la pointe, en vagues, font penser à une bactérie.
-      s19: Réduisez alors l'urée, et évitez de traverser le riz mouillé.
+      s18: Des feuilles qui sèchent depuis la pointe, avec un bord ondulé, font penser à un microbe.
+      s19:
+        text: Réduisez alors l'urée, et évitez de traverser le riz mouillé.
+        safety: true
   - id: iron
     kind: step
     picture: iron
     sentences:
-      s20: En bas-fond, une eau rouillée et huileuse signale trop de fer dans le sol.
+      s20: En bas-fond, une eau couleur de rouille, brillante comme l'huile, signale trop de fer.
       s21: Les feuilles prennent une couleur de rouille, depuis la pointe.
       s22: "Aucun traitement n'aide : changez l'eau du casier, si vous pouvez la remplacer."
-      s23: Donnez le NPK prévu, et demandez une variété qui supporte le fer.
+      s23:
+        text: Donnez le NPK prévu, et demandez une variété qui supporte le fer.
+        safety: true
   - id: mistake
     kind: mistake
-    picture: blast
+    picture: wrong-remedy
     sentences:
       s24: L'erreur, c'est de donner de l'urée ou un insecticide à tout riz qui jaunit.
       s25: L'urée aggrave certaines maladies, et l'insecticide n'en guérit aucune.
+      s36:
+        text: Avant tout produit, voyez le conseiller et écoutez la leçon sur les pesticides.
+        safety: true
       s26: Pour votre semence, gardez seulement des épis pleins et sans taches.
   - id: recap
     kind: recap
@@ -129,9 +146,15 @@ quiz:
     card: mistake
     prompt: Vous choisissez des épis pour votre semence. Lequel gardez-vous ?
     options:
-      a: { text: Cet épi., picture: head-spotted }
-      b: { text: Cet épi., picture: head-dark-neck }
-      c: { text: Cet épi., picture: head-golden }
+      a:
+        text: Cet épi.
+        picture: head-spotted
+      b:
+        text: Cet épi.
+        picture: head-dark-neck
+      c:
+        text: Cet épi.
+        picture: head-golden
     answer: c
     explanation: Un épi plein et sans taches donne une semence plus saine.
   - id: q5
@@ -170,8 +193,8 @@ quiz:
     prompt: Que signalent souvent des taches rondes et brunes ?
     options:
       a: Un sol pauvre.
-      b: Un excès de compost.
-      c: Un passage d'oiseaux.
+      b: Un riz bientôt mûr.
+      c: Des piqûres d'insectes.
     answer: a
     explanation: Ces taches viennent sur un riz mal nourri. Prévoyez compost et NPK.
   - id: q9

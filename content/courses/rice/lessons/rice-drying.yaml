@@ -1,18 +1,22 @@
 id: rice-drying
 title: Sécher et stocker le paddy
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - Inspecting the store every 2 weeks.
     - Whether 1 m between sacks and walls is practical in a household store.
+    - The warning that fumigation tablets give off a deadly gas, with a health worker.
 references:
-  - "IRRI Rice Knowledge Bank, Drying. http://knowledgebank.irri.org/step-by-step-production/postharvest/drying?tmpl=component-category"
-  - "Sun drying rice grains (training video summary). https://kenaff.fo-library.org/videos/sun-drying-rice-grains"
-  - "Rice fact sheet, Paddy drying systems. https://scribd.com/document/682912812/Paddy-Drying-Systems"
-  - "KALRO Crops Knowledge Bank, Paddy drying. https://www.kalro.org/cropsknowledgebank/index.php/step-by-step-preparation/post-harvest/drying"
-  - "IRRI Rice Knowledge Bank, Bag storage. http://knowledgebank.irri.org/step-by-step-production/postharvest/storage/grain-storage-systems/bag-storage"
-  - "IRRI Rice Knowledge Bank, hermetic storage using local containers. http://knowledgebank.irri.org/step-by-step-production/postharvest/storage/grain-storage-systems/hermetic-storage-systems/using-local-containers?tmpl=component&print=1"
+  - IRRI Rice Knowledge Bank, Drying. http://knowledgebank.irri.org/step-by-step-production/postharvest/drying?tmpl=component-category
+  - Sun drying rice grains (training video summary). https://kenaff.fo-library.org/videos/sun-drying-rice-grains
+  - Rice fact sheet, Paddy drying systems. https://scribd.com/document/682912812/Paddy-Drying-Systems
+  - KALRO Crops Knowledge Bank, Paddy drying. https://www.kalro.org/cropsknowledgebank/index.php/step-by-step-preparation/post-harvest/drying
+  - IRRI Rice Knowledge Bank, Bag storage. http://knowledgebank.irri.org/step-by-step-production/postharvest/storage/grain-storage-systems/bag-storage
+  - IRRI Rice Knowledge Bank, hermetic storage using local containers. http://knowledgebank.irri.org/step-by-step-production/postharvest/storage/grain-storage-systems/hermetic-storage-systems/using-local-containers?tmpl=component&print=1
 pictures:
   mouldy-sack: Un sac de paddy posé au sol contre un mur humide, ouvert sur des grains moisis et des charançons.
   raking: Une femme remue au râteau du paddy sur une bâche, avec un gros plan de la couche cotée 2 à 4 cm près de deux doigts.
@@ -23,6 +27,7 @@ pictures:
   sacks-floor: Des sacs posés à même le sol, écartés du mur.
   sacks-raised: Des sacs posés sur une palette, écartés du mur.
   sacks-wall: Des sacs posés à même le sol, appuyés contre le mur.
+  cracked-grain: Sous un soleil brûlant, un grain agrandi se fend et donne du riz cassé, avec une croix ; sous un soleil doux, un grain intact donne du riz entier, avec une coche.
 cards:
   - id: problem
     kind: problem
@@ -33,7 +38,7 @@ cards:
       s3: Mis en sac ainsi, il chauffe et moisit.
   - id: why
     kind: why
-    picture: rice-selling/grades
+    picture: cracked-grain
     sentences:
       s4: Un sac moisi est un sac perdu.
       s5: Un paddy séché trop vite se casse au moulin et se vend moins cher.
@@ -54,6 +59,7 @@ cards:
       s12: "Rentrez-le chaque soir et avant la pluie : un grain remouillé se fend."
       s13: Un grain bien sec casse net sous la dent.
       s14: "L'appareil du moulin est plus sûr : il doit marquer 14 pour cent d'eau, ou moins."
+      s34: Pour garder le paddy 8 mois ou plus, descendez à 13 pour cent.
   - id: store
     kind: step
     picture: store
@@ -62,7 +68,7 @@ cards:
       s16: Posez les sacs sur des planches surélevées, à 1 m des murs, un grand pas.
       s17: Toutes les 2 semaines, cherchez les insectes, les rats et l'odeur de moisi.
       s18:
-        text: Ne donnez le grain moisi ni aux personnes, ni aux animaux.
+        text: Ne mangez jamais de grain moisi, et n'en donnez pas aux animaux.
         safety: true
   - id: seed
     kind: step
@@ -70,12 +76,16 @@ cards:
     sentences:
       s19: Séchez la semence un peu plus, jusqu'à 12 pour cent.
       s20: Remplissez à ras bord un bidon propre, et fermez-le sans laisser passer l'air.
-      s21: Elle se garde ainsi un an, ce qu'un simple sachet ne permet pas.
+      s21: Bien sèche, la semence se garde ainsi un an.
+      s35: Un simple sachet, lui, laisse passer l'air.
       s22:
         text: N'utilisez jamais un emballage de pesticide ou d'engrais.
         safety: true
       s23:
         text: N'ajoutez au grain ni insecticide du champ, ni comprimé contre les insectes.
+        safety: true
+      s36:
+        text: Ces comprimés dégagent un gaz qui peut tuer.
         safety: true
   - id: mistake
     kind: mistake
@@ -115,9 +125,15 @@ quiz:
     card: store
     prompt: Vous visitez trois magasins. Lequel garde le mieux le paddy ?
     options:
-      a: { text: Ce magasin., picture: sacks-floor }
-      b: { text: Ce magasin., picture: sacks-raised }
-      c: { text: Ce magasin., picture: sacks-wall }
+      a:
+        text: Ce magasin.
+        picture: sacks-floor
+      b:
+        text: Ce magasin.
+        picture: sacks-raised
+      c:
+        text: Ce magasin.
+        picture: sacks-wall
     answer: b
     explanation: Loin du sol et des murs, les sacs restent secs.
   - id: q3
@@ -136,7 +152,7 @@ quiz:
     prompt: Quelle épaisseur de paddy étalez-vous sur la bâche ?
     options:
       a: Une main debout.
-      b: Jusqu'à mi-mollet.
+      b: Un tas épais, au milieu.
       c: Environ deux doigts couchés.
     answer: c
     explanation: Une couche de 2 à 4 cm sèche de façon régulière.
@@ -191,7 +207,7 @@ quiz:
       b: Il casse d'un coup net.
       c: Il s'écrase comme une pâte.
     answer: b
-    explanation: Un grain sec casse net. L'appareil du moulin le confirme.
+    explanation: Un grain mou contient encore trop d'eau. Bien sec, il casse net.
   - id: q10
     kind: recall
     card: spreading

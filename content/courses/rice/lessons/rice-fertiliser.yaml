@@ -1,21 +1,25 @@
 id: rice-fertiliser
 title: L'engrais NPK et l'urée
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - The default rate of 200 kg of NPK 15-15-15 and 100 kg of urea a hectare.
     - Urea at tillering and at panicle initiation, since the sources disagree on timing.
     - Keeping the basin closed for 3 to 5 days after urea.
+    - The second urea about 35 days after sowing for 100-day upland rice, and what to give when the two urea dates nearly meet.
 references:
-  - "IRRI Rice Knowledge Bank, Three growth phases. http://www.knowledgebank.irri.org/extension/index.php/three-growth-phases"
-  - "Savoir News quoting ITRA (2022), Deux variétés de riz prêtes à être vulgarisées. https://savoirnews.net/blog/2022/01/28/booster-la-production-rizicole-au-togo-deux-varietes-de-riz-pretes-a-etre-vulgarisees"
-  - "Fertilizer Recommendations for Maize and Rice Based on Participatory Nutrient Omission Trials (IFDC and PADAT, Togo). https://link.springer.com/chapter/10.1007/978-3-319-58789-9_10"
-  - "Télégramme228 on allAfrica (2020), FertiTogo (ITRA) rice advice for the Binah. https://fr.allafrica.com/stories/202006250920.html"
-  - "allAfrica (2020), FertiTogo (ITRA) advice for Tône. https://fr.allafrica.com/stories/202006270272.html"
-  - "Centre d'Innovations Vertes rice sheet 5, Fertilisation de la culture. https://wiki.afris.org/display/CIV/5+Fertilisation+de+la+culture+-+Riz+-+Production+-+06050602"
-  - "Rate and time of nitrogen fertilizer application on rice (trial abstract). https://eurekamag.com/research/000/748/000748331.php"
-  - "IRRI Rice Knowledge Bank, Nitrogen split applications. http://knowledgebank.irri.org/training/fact-sheets/nutrient-management/nitrogen-split-applications?print=1&tmpl=component"
+  - IRRI Rice Knowledge Bank, Three growth phases. http://www.knowledgebank.irri.org/extension/index.php/three-growth-phases
+  - Savoir News quoting ITRA (2022), Deux variétés de riz prêtes à être vulgarisées. https://savoirnews.net/blog/2022/01/28/booster-la-production-rizicole-au-togo-deux-varietes-de-riz-pretes-a-etre-vulgarisees
+  - Fertilizer Recommendations for Maize and Rice Based on Participatory Nutrient Omission Trials (IFDC and PADAT, Togo). https://link.springer.com/chapter/10.1007/978-3-319-58789-9_10
+  - Télégramme228 on allAfrica (2020), FertiTogo (ITRA) rice advice for the Binah. https://fr.allafrica.com/stories/202006250920.html
+  - allAfrica (2020), FertiTogo (ITRA) advice for Tône. https://fr.allafrica.com/stories/202006270272.html
+  - Centre d'Innovations Vertes rice sheet 5, Fertilisation de la culture. https://wiki.afris.org/display/CIV/5+Fertilisation+de+la+culture+-+Riz+-+Production+-+06050602
+  - Rate and time of nitrogen fertilizer application on rice (trial abstract). https://eurekamag.com/research/000/748/000748331.php
+  - IRRI Rice Knowledge Bank, Nitrogen split applications. http://knowledgebank.irri.org/training/fact-sheets/nutrient-management/nitrogen-split-applications?print=1&tmpl=component
 pictures:
   washed-away: Des granulés blancs partent avec l'eau par une diguette ouverte, devant un riz pâle envahi d'herbes.
   bags: Quatre sacs marqués 15-15-15 avec des granulés gris et deux sacs marqués 46 avec des granulés blancs, devant un champ marqué 1 ha.
@@ -26,6 +30,9 @@ pictures:
   stem-empty: Une tige fendue, toute verte à l'intérieur, sans rien au-dessus du nœud.
   stem-tip: Une tige fendue, avec une minuscule plume blanche au-dessus du dernier nœud.
   stem-headed: Une tige fendue, surmontée d'un grand épi déjà sorti.
+  npk-start: Une cultivatrice épand des granulés gris sur un casier tout juste repiqué, coté 10 m sur 10 m, avec un seau marqué 2 kg et un sac marqué 15-15-15.
+  first-urea: Une jeune touffe de riz qui sort de nouvelles tiges à sa base, près d'une boîte de granulés blancs marquée 500 g et d'un carré marqué 100 m².
+  wasted-urea: Une boîte d'urée barrée d'une croix au-dessus de trois scènes, une eau qui coule, un riz envahi d'herbes et un riz vert foncé.
 cards:
   - id: problem
     kind: problem
@@ -33,23 +40,29 @@ cards:
     sentences:
       s1: Vous avez payé l'engrais, mais votre riz reste pâle.
       s2: L'eau l'a emporté, ou les herbes l'ont mangé.
-      s3: Pour nourrir le riz, il faut la bonne quantité, au bon moment.
+      s3: Il faut la bonne quantité, au bon moment.
   - id: why
     kind: why
     picture: bags
     sentences:
       s4: Bien utilisé, un sac d'urée peut donner jusqu'à 500 kg de paddy en plus.
-      s5: Demandez d'abord à votre conseiller la dose de votre zone.
+      s5:
+        text: Demandez d'abord à votre conseiller la dose de votre zone.
+        safety: true
       s6:
         text: Sinon, comptez par hectare 4 sacs de NPK triple 15 et 2 sacs d'urée.
         safety: true
-      s7: Chaque sac pèse 50 kg.
+      s7:
+        text: Chaque sac pèse 50 kg.
+        safety: true
   - id: npk
     kind: step
-    picture: three-doses
+    picture: npk-start
     sentences:
       s8: Le NPK est l'engrais du départ, en bas-fond, en irrigué et sur le plateau.
-      s9: Mettez-le au semis direct, ou dans les 4 jours après le repiquage.
+      s9:
+        text: Mettez-le au semis direct, ou dans les 4 jours après le repiquage.
+        safety: true
       s10:
         text: Il en faut 2 kg pour 100 m², un carré de 10 grands pas de côté.
         safety: true
@@ -58,11 +71,17 @@ cards:
         safety: true
   - id: first-urea
     kind: step
-    picture: three-doses
+    picture: first-urea
     sentences:
-      s11: L'urée, l'engrais blanc, se donne en deux fois.
-      s12: Donnez la première moitié quand le riz multiplie ses tiges.
-      s13: C'est 2 à 3 semaines après le repiquage, ou 3 semaines après le semis direct.
+      s11:
+        text: L'urée, l'engrais blanc, se donne en deux fois.
+        safety: true
+      s12:
+        text: Donnez la première moitié quand le riz multiplie ses tiges.
+        safety: true
+      s13:
+        text: C'est 2 à 3 semaines après le repiquage, ou 3 semaines après le semis direct.
+        safety: true
       s14:
         text: Mettez 500 g pour 100 m², soit un sac par hectare.
         safety: true
@@ -70,34 +89,54 @@ cards:
     kind: step
     picture: split-stem
     sentences:
-      s15: Environ 65 jours avant la récolte, fendez une grosse tige dans sa longueur.
-      s16: Pour un riz de 120 jours, c'est vers 55 jours après le semis.
+      s15:
+        text: Environ 65 jours avant la récolte, fendez une grosse tige dans sa longueur.
+        safety: true
+      s16:
+        text: Pour un riz de 120 jours, c'est vers 55 jours après le semis.
+        safety: true
+      s34:
+        text: Pour un riz de plateau de 100 jours, c'est vers 35 jours après le semis.
+        safety: true
       s17: "Cherchez une minuscule plume blanche au-dessus du dernier nœud : c'est l'épi qui naît."
       s18:
         text: Donnez alors la deuxième urée, encore 500 g pour 100 m².
+        safety: true
+      s35:
+        text: Si vos deux apports d'urée tombent presque ensemble, demandez la dose au conseiller.
         safety: true
   - id: spread
     kind: step
     picture: closed-basin
     sentences:
-      s19: Désherbez 2 jours avant l'urée, et baissez l'eau si elle est haute.
-      s20: Épandez quand les feuilles sont sèches, et gardez le casier fermé 3 à 5 jours.
-      s21: Sur le plateau, enterrez l'engrais en sol humide, à côté de la ligne.
+      s19:
+        text: Désherbez 2 jours avant l'urée, et baissez l'eau si elle est haute.
+        safety: true
+      s20:
+        text: Épandez quand les feuilles sont sèches, et gardez le casier fermé 3 à 5 jours.
+        safety: true
+      s21: Sur le plateau, enterrez l'engrais en sol humide, près de la ligne, sans toucher les grains.
       s22: Si le sol est sec ou qu'un orage arrive, attendez.
   - id: mistake
     kind: mistake
-    picture: washed-away
+    picture: wasted-urea
     sentences:
       s23: L'erreur, c'est de jeter l'urée dans l'eau qui coule, ou parmi les herbes.
-      s24: N'en rajoutez pas non plus sur un riz vert foncé ou taché.
+      s24:
+        text: N'en donnez pas à un riz vert foncé, taché, ou dont les épis sont sortis.
+        safety: true
       s25: Si l'argent manque, nourrissez d'abord vos casiers les mieux entretenus.
   - id: recap
     kind: recap
     picture: three-doses
     sentences:
       s26: Retenez trois choses.
-      s27: Donnez le NPK au départ.
-      s28: Donnez l'urée en deux fois, aux nouvelles tiges puis à la naissance de l'épi.
+      s27:
+        text: Donnez le NPK au départ.
+        safety: true
+      s28:
+        text: Donnez l'urée quand les tiges se multiplient, puis quand l'épi naît.
+        safety: true
       s29: Désherbez et fermez le casier avant d'épandre.
   - id: task
     kind: task
@@ -108,27 +147,35 @@ cards:
         text: Pesez 500 g d'urée dans une boîte et marquez le niveau.
         safety: true
       s32:
-        text: Gardez cette mesure pour l'engrais seulement, loin de la cuisine.
+        text: Gardez cette boîte loin de la cuisine et des enfants, et lavez-vous les mains.
         safety: true
 quiz:
   - id: q1
     kind: situation
     card: npk
+    safety: true
     prompt: Vous avez repiqué hier. Quel engrais donnez-vous maintenant ?
     options:
       a: Toute l'urée.
       b: Le NPK.
       c: Aucun avant un mois.
     answer: b
-    explanation: Le NPK se donne au départ, dans les 4 jours après le repiquage.
+    explanation: Le jeune riz a besoin du NPK dès le départ, pour faire ses racines.
   - id: q2
     kind: situation
     card: second-urea
+    safety: true
     prompt: Vous fendez trois tiges. Laquelle annonce le moment de la deuxième urée ?
     options:
-      a: { text: Cette tige., picture: stem-empty }
-      b: { text: Cette tige., picture: stem-tip }
-      c: { text: Cette tige., picture: stem-headed }
+      a:
+        text: Cette tige.
+        picture: stem-empty
+      b:
+        text: Cette tige.
+        picture: stem-tip
+      c:
+        text: Cette tige.
+        picture: stem-headed
     answer: b
     explanation: La minuscule plume blanche est l'épi qui naît. Nourrissez-le maintenant.
   - id: q3
@@ -164,6 +211,7 @@ quiz:
   - id: q6
     kind: recall
     card: first-urea
+    safety: true
     prompt: Comment donnez-vous l'urée pendant la campagne ?
     options:
       a: Toute au semis.
@@ -174,6 +222,7 @@ quiz:
   - id: q7
     kind: situation
     card: mistake
+    safety: true
     prompt: Votre riz est vert foncé après ses deux apports. Que faites-vous de l'urée restante ?
     options:
       a: Je l'épands aussi.

@@ -1,15 +1,19 @@
 id: rice-harvest
 title: Récolter et battre
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - The cutting height of 5 to 10 cm, which comes from a Malawian guide.
 references:
-  - "IRRI post-production course, Harvest at the right moment. http://www.knowledgebank.irri.org/postproductioncourse/index.php/what-is-harvesting/harvest-at-the-right-moment"
-  - "AfricaRice Rice Hub, Harvesting date. http://www.ricehub.org/RT/harvest/harvesting-date/"
-  - "Zaulimi (Malawi), rice harvesting and post-harvest management (also gives pesticide advice that must not be copied). https://zaulimi.com/web/index.php/docs/crops-mbewu/rice-10525/harvesting-and-post-harvest-management-10547"
-  - "IRRI e-learning, Sun drying. http://knowledgebank.irri.org/ericeproduction/VI.B.2_Sun_drying.htm"
+  - IRRI post-production course, Harvest at the right moment. http://www.knowledgebank.irri.org/postproductioncourse/index.php/what-is-harvesting/harvest-at-the-right-moment
+  - AfricaRice Rice Hub, Harvesting date. http://www.ricehub.org/RT/harvest/harvesting-date/
+  - Zaulimi (Malawi), rice harvesting and post-harvest management (also gives pesticide advice that must not be copied). https://zaulimi.com/web/index.php/docs/crops-mbewu/rice-10525/harvesting-and-post-harvest-management-10547
+  - IRRI e-learning, Sun drying. http://knowledgebank.irri.org/ericeproduction/VI.B.2_Sun_drying.htm
+  - Gapola (2020), ANSAT purchase and sale prices. https://gapola.tg/togo-lansat-accroit-la-bancarisation-des-producteurs/
 pictures:
   shedding: Des épis trop secs perdent leurs grains sur le sol, où des oiseaux les picorent.
   three-stages: Trois épis, vert, doré et desséché, au-dessus de leur riz décortiqué, crayeux, entier et brisé, avec une coche sur le doré.
@@ -35,6 +39,8 @@ cards:
       s4: Coupé trop tôt, le riz donne des grains légers, blancs comme la craie.
       s5: Coupé trop tard, il se fend, puis se casse au moulin.
       s6: Vous avez alors moins de sacs, et chaque sac se vend moins cher.
+      s31: Prenons l'exemple d'un sac de riz de 25 kg, en 2020.
+      s32: En grains cassés, il valait 3 000 francs de moins.
   - id: ripeness
     kind: step
     picture: ripe-panicle
@@ -47,17 +53,18 @@ cards:
     kind: step
     picture: sickle
     sentences:
-      s11: Réservez vos aides, vos sacs et votre bâche 10 jours à l'avance.
+      s11: Réservez vos aides, vos sacs et votre bâche 10 jours avant la récolte.
       s12: Le matin de la récolte, attendez que la rosée sèche.
       s13: Coupez à 5 ou 10 cm du sol, au plus la largeur d'une main.
-      s14: Posez les gerbes, les bottes de riz coupé, sur une bâche, jamais dans la boue.
+      s14: Posez les gerbes, les paquets de riz coupé, sur une bâche, jamais dans la boue.
   - id: threshing
     kind: step
     picture: threshing
     sentences:
       s15: Battez le riz le jour même, pour séparer les grains de la paille.
       s16: Placez-vous au milieu d'une grande bâche, qui reçoit les grains sans terre ni cailloux.
-      s17: Vannez aussitôt, et gardez chaque variété à part.
+      s17: Vannez aussitôt, pour chasser les débris et les grains vides.
+      s33: Gardez chaque variété à part.
       s18:
         text: Avec une batteuse, éloignez les enfants et ne portez aucun habit flottant.
         safety: true
@@ -91,11 +98,17 @@ quiz:
     card: ripeness
     prompt: Vous regardez les épis de trois casiers. Lequel est bon à couper ?
     options:
-      a: { text: Cet épi., picture: head-green }
-      b: { text: Cet épi., picture: head-yellow }
-      c: { text: Cet épi., picture: head-shed }
+      a:
+        text: Cet épi.
+        picture: head-green
+      b:
+        text: Cet épi.
+        picture: head-yellow
+      c:
+        text: Cet épi.
+        picture: head-shed
     answer: b
-    explanation: On coupe quand 8 grains sur 10 ont la couleur de la paille.
+    explanation: Avec 8 grains jaunes sur 10, l'épi est plein et ne perd pas encore ses grains.
   - id: q2
     kind: situation
     card: ripeness
@@ -154,7 +167,7 @@ quiz:
     options:
       a: Séparément, l'une après l'autre.
       b: Ensemble, en un seul tas.
-      c: Mélangées à parts égales.
+      c: Ensemble, et le moulin triera.
     answer: a
     explanation: Chaque variété reste à part, pour donner un riz régulier.
   - id: q8
@@ -163,8 +176,8 @@ quiz:
     prompt: Qu'arrive-t-il au riz coupé trop tard ?
     options:
       a: Il se casse au moulin.
-      b: Il devient bien plus lourd.
-      c: Il se vend beaucoup plus cher.
+      b: Il remplit plus de sacs.
+      c: Il donne plus de grains entiers.
     answer: a
     explanation: Le grain trop sec se fend au champ, puis se brise au moulin.
   - id: q9
@@ -176,7 +189,7 @@ quiz:
       b: Environ 2 mois.
       c: Environ 30 jours.
     answer: c
-    explanation: Comptez environ un mois, puis vérifiez la couleur des grains.
+    explanation: Le grain met environ un mois à se remplir. Vérifiez ensuite sa couleur.
   - id: q10
     kind: situation
     card: task

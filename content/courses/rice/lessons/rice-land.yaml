@@ -1,16 +1,19 @@
 id: rice-land
 title: Labour, diguettes et planage
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - Bund sizes and ploughing times, which come from Asian guides.
 references:
-  - "Magamana et al. 2021, Aménagement des bas-fonds dans la région des Savanes au Togo. https://publications-chercheurs.inrab.bj/publications/details_publication/1442"
-  - "AfricaRice Rice Hub, Smart-Valleys. http://www.ricehub.org/RT/land-development/smart-valleys/"
-  - "Ebrary, Bund preparation and its maintenance. https://ebrary.net/121382/environment/bund_preparation_maintenance"
-  - "IRRI Rice Knowledge Bank, How to construct bunds. http://knowledgebank.irri.org/step-by-step-production/pre-planting/land-preparation/how-to-construct-bunds"
-  - "PhilRice PalayCheck, Land preparation. https://www.pinoyrice.com/palaycheck/land-preparation/"
+  - Magamana et al. 2021, Aménagement des bas-fonds dans la région des Savanes au Togo. https://publications-chercheurs.inrab.bj/publications/details_publication/1442
+  - AfricaRice Rice Hub, Smart-Valleys. http://www.ricehub.org/RT/land-development/smart-valleys/
+  - Ebrary, Bund preparation and its maintenance. https://ebrary.net/121382/environment/bund_preparation_maintenance
+  - IRRI Rice Knowledge Bank, How to construct bunds. http://knowledgebank.irri.org/step-by-step-production/pre-planting/land-preparation/how-to-construct-bunds
+  - PhilRice PalayCheck, Land preparation. https://www.pinoyrice.com/palaycheck/land-preparation/
 pictures:
   runoff: Une rizière en pente sans diguettes, où l'eau de pluie file vers le bas en emportant la terre.
   basins: Une vallée vue d'en haut, découpée en casiers par des diguettes en travers de la pente, avec un fossé au milieu.
@@ -21,6 +24,7 @@ pictures:
   basin-humps: Un casier en coupe, avec des bosses de terre qui sortent de l'eau.
   basin-tilted: Un casier en coupe, au fond penché, sec d'un côté et plein d'eau de l'autre.
   basin-flat: Un casier en coupe, au fond plat, couvert partout de la même eau mince.
+  broken-bund: Sous l'orage, une diguette de terre molle et d'herbes cède, avec une croix, à côté d'un cultivateur qui piétine une diguette solide, avec une coche.
 cards:
   - id: problem
     kind: problem
@@ -42,9 +46,12 @@ cards:
     picture: bund
     sentences:
       s8: En bas-fond et en irrigué, tracez les diguettes en travers de la pente.
-      s9: Montez-les à mi-mollet, soit 20 à 30 cm, en tassant bien la terre.
+      s35: Plus la pente est forte, plus vos casiers doivent être petits.
+      s9: Montez les diguettes à mi-mollet, soit 20 à 30 cm, en tassant bien la terre.
       s10: Donnez-leur au plus 50 cm de large, du coude au bout des doigts.
-      s11: Laissez une encoche à trois doigts du sol, soit 5 cm, pour l'eau en trop.
+      s11: Pour l'eau en trop, laissez une encoche, une petite ouverture dans la diguette.
+      s36: Placez-la à 5 cm du sol, soit trois doigts.
+      s37: Remontez-la quand le riz grandit.
       s12: Si les crues sont fortes, tracez un fossé avec votre conseiller.
   - id: plough
     kind: step
@@ -52,7 +59,7 @@ cards:
     sentences:
       s13: Labourez 3 à 4 semaines avant de planter, pour laisser pourrir les herbes enfouies.
       s14: Descendez à 10 ou 15 cm, presque la longueur de la main.
-      s15: Ensuite, mouillez le casier et écrasez les mottes en boue.
+      s15: En bas-fond et en irrigué, mouillez ensuite le casier et écrasez les mottes en boue.
       s16: Faites-le deux fois, à une semaine d'écart.
   - id: level
     kind: step
@@ -72,12 +79,11 @@ cards:
       s23: Cassez ensuite les mottes avant de semer.
   - id: mistake
     kind: mistake
-    picture: bund
+    picture: broken-bund
     sentences:
       s24: L'erreur, c'est de monter les diguettes avec des herbes et de la terre molle.
       s25: Sans tassement ni encoche, le premier orage les emporte.
       s26: Piétinez chaque couche de terre.
-      s35: Et plus la pente est forte, plus vos casiers doivent être petits.
   - id: recap
     kind: recap
     picture: basins
@@ -85,14 +91,14 @@ cards:
       s27: Retenez trois choses.
       s28: Tassez vos diguettes et laissez une sortie pour l'eau.
       s29: Labourez 3 à 4 semaines avant de planter.
-      s30: Planez chaque casier.
+      s30: Rendez chaque casier bien plat.
   - id: task
     kind: task
     picture: plank
     sentences:
       s31: Cette semaine, faites entrer un peu d'eau dans un casier.
       s32: Marquez les bosses avec des bâtons, puis aplanissez-les.
-      s33: Sur le plateau, piquetez une ligne en travers de la pente.
+      s33: Sur le plateau, alignez des piquets en travers de la pente.
 quiz:
   - id: q1
     kind: situation
@@ -109,9 +115,15 @@ quiz:
     card: level
     prompt: Vous avez mis l'eau dans trois casiers. Lequel est prêt à planter ?
     options:
-      a: { text: Ce casier., picture: basin-humps }
-      b: { text: Ce casier., picture: basin-tilted }
-      c: { text: Ce casier., picture: basin-flat }
+      a:
+        text: Ce casier.
+        picture: basin-humps
+      b:
+        text: Ce casier.
+        picture: basin-tilted
+      c:
+        text: Ce casier.
+        picture: basin-flat
     answer: c
     explanation: Dans un casier bien plané, l'eau a partout la même hauteur.
   - id: q3
@@ -121,7 +133,7 @@ quiz:
     options:
       a: Dans le sens de la pente.
       b: En travers de la pente.
-      c: Le long du sentier.
+      c: Seulement aux limites du champ.
     answer: b
     explanation: En travers de la pente, la diguette arrête l'eau qui descend.
   - id: q4
@@ -143,7 +155,7 @@ quiz:
       b: Je mets la terre en boue.
       c: Je creuse des rigoles vers le bas.
     answer: a
-    explanation: Sur le plateau, on émiette la terre sans faire de boue.
+    explanation: Sur le plateau, la boue durcirait en séchant. Le riz lève mieux en terre fine.
   - id: q6
     kind: situation
     card: level
@@ -180,7 +192,7 @@ quiz:
     prompt: À quoi servent surtout les diguettes ?
     options:
       a: À retenir l'eau.
-      b: À éloigner les rats.
+      b: À marquer les limites.
       c: À entasser les herbes.
     answer: a
     explanation: En gardant l'eau, elles peuvent doubler le nombre de sacs.

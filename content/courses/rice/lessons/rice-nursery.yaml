@@ -1,17 +1,20 @@
 id: rice-nursery
 title: La pépinière
-fields: [lowland, irrigated]
+fields:
+  - lowland
+  - irrigated
 review:
   status: unreviewed
   toConfirm:
     - The taught 40 kg of seed a hectare and 5 m² of bed per 100 m² of field, which come from Asian guides.
     - Sowing two lots about 10 days apart when the rains are uncertain.
 references:
-  - "Rice Knowledge Management Portal (India), Wet nursery (also gives pesticide advice that must not be copied). http://www.rkmp.co.in/content/wet-nursery-0?page=1"
-  - "PhilRice, Seed soaking, incubation, and sowing. https://www.pinoyrice.com/keycheck3-crop-establishment/seed-soaking-incubation-sowing/"
-  - "KNUST Ghana (2015), Effects of age of seedling transplants and nitrogen fertilizer in lowland rice. http://ir.knust.edu.gh/handle/123456789/9021"
-  - "Koudjega et al., Effect of seedling age and time of urea supergranule application (pot trial). https://www.ajol.info/index.php/wajae/article/view/189204"
-  - "Infonet-Biovision, Rice yellow mottle virus. https://infonet-biovision.org/PlantHealth/MinorPests/rice-yellow-mottle-virus"
+  - Rice Knowledge Management Portal (India), Wet nursery (also gives pesticide advice that must not be copied). http://www.rkmp.co.in/content/wet-nursery-0?page=1
+  - PhilRice, Seed soaking, incubation, and sowing. https://www.pinoyrice.com/keycheck3-crop-establishment/seed-soaking-incubation-sowing/
+  - KNUST Ghana (2015), Effects of age of seedling transplants and nitrogen fertilizer in lowland rice. http://ir.knust.edu.gh/handle/123456789/9021
+  - Koudjega et al., Effect of seedling age and time of urea supergranule application (pot trial). https://www.ajol.info/index.php/wajae/article/view/189204
+  - Infonet-Biovision, Rice yellow mottle virus. https://infonet-biovision.org/PlantHealth/MinorPests/rice-yellow-mottle-virus
+  - Nzaranews (2023), Les prix des semences certifiées revus à la hausse. https://nzaranews.com/togo-les-prix-des-semences-certifiees-revus-a-la-hausse
 pictures:
   seedlings: Un jeune plant de riz vert et trapu, avec une coche, à côté d'un plant long, mince et jaune, avec une croix.
   bed-size: Une petite planche marquée 5 m², avec un sachet de 400 g, reliée par une flèche à un casier marqué 100 m².
@@ -22,6 +25,7 @@ pictures:
   grains-tip: Des grains de riz portant chacun une petite pointe blanche.
   grains-closed: Des grains de riz fermés, sans aucune pointe.
   grains-long: Des grains de riz portant de longs germes emmêlés.
+  old-seedlings: Une cultivatrice soucieuse devant une pépinière de plants trop hauts et jaunis, à côté d'un champ encore plein d'herbes, avec une croix.
 cards:
   - id: problem
     kind: problem
@@ -35,17 +39,20 @@ cards:
     picture: bed-size
     sentences:
       s4: Une bonne pépinière économise la semence, donc votre argent.
-      s5: Elle sert en bas-fond et en irrigué, pas sur le plateau.
+      s34: Par exemple, 10 kg de semence valaient 5 500 francs en 2023.
+      s5: La pépinière sert en bas-fond et en irrigué, pas sur le plateau.
+      s35: Un carré de 10 grands pas de côté fait 100 m².
       s6: Pour 100 m² de champ, prévoyez 400 g de semence sur 5 m² de pépinière.
       s7: Pour un hectare, cela fait 40 kg sur 500 m².
+      s36: Pesez la semence une fois, dans une boîte qui servira de mesure.
   - id: bed
     kind: step
     picture: raised-bed
     sentences:
       s8: Choisissez une place au soleil, près de l'eau, protégée des crues et des animaux.
       s9: Changez de place à chaque campagne, pour éviter les maladies.
-      s10: Faites des planches larges de 1 m, soit un grand pas.
-      s11: Surélevez-les de 5 cm, trois doigts, et mélangez-y du compost mûr.
+      s10: Faites des planches, des bandes de terre larges de 1 m, soit un grand pas.
+      s11: Surélevez-les de 5 cm, soit trois doigts, et ajoutez du compost, du fumier bien pourri.
   - id: soak
     kind: step
     picture: soaking
@@ -72,7 +79,7 @@ cards:
       s23: Ne frappez pas les racines pour les nettoyer.
   - id: mistake
     kind: mistake
-    picture: seedlings
+    picture: old-seedlings
     sentences:
       s24: L'erreur, c'est de semer la pépinière sans savoir quand le champ sera prêt.
       s25: Les plants vieillissent en attendant, et la récolte baisse.
@@ -108,9 +115,15 @@ quiz:
     card: soak
     prompt: Vous ouvrez votre sac de semence trempée. Quels grains sont juste prêts à semer ?
     options:
-      a: { text: Ces grains., picture: grains-tip }
-      b: { text: Ces grains., picture: grains-closed }
-      c: { text: Ces grains., picture: grains-long }
+      a:
+        text: Ces grains.
+        picture: grains-tip
+      b:
+        text: Ces grains.
+        picture: grains-closed
+      c:
+        text: Ces grains.
+        picture: grains-long
     answer: a
     explanation: On sème dès la petite pointe blanche. Un germe long se casse.
   - id: q3
@@ -164,15 +177,15 @@ quiz:
     answer: c
     explanation: Avec de la place, chaque plant reçoit sa lumière et devient solide.
   - id: q8
-    kind: recall
-    card: why
-    prompt: Combien de semence faut-il en pépinière pour 100 m² de champ ?
+    kind: situation
+    card: soak
+    prompt: Votre semence trempe dans un tonneau depuis 6 heures. Que faites-vous ?
     options:
-      a: Environ 2 kg.
-      b: Environ 400 g.
-      c: Environ 4 kg.
+      a: Je la sème aussitôt.
+      b: Je change l'eau du tonneau.
+      c: Je garde la même eau jusqu'à demain.
     answer: b
-    explanation: 400 g suffisent pour 100 m², soit 40 kg par hectare.
+    explanation: Une eau qui reste se gâte et étouffe les grains.
   - id: q9
     kind: situation
     card: bed

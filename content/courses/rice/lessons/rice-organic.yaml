@@ -1,17 +1,21 @@
 id: rice-organic
 title: Paille, fumier et compost
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - Turning the heap every 2 weeks, and 2 to 4 months for it to ripen.
     - Whether the Binah's 5 t of compost a hectare suits other areas.
 references:
-  - "PhilRice PalayCheck, Land preparation. https://www.pinoyrice.com/palaycheck/land-preparation/"
-  - "Dobermann and Fairhurst, Rice Straw Management. https://www.scribd.com/document/354602668/Rice-straw-pdf"
-  - "Keurmerkenwijzer, review of the Sustainable Rice Platform label. https://keurmerkenwijzer.nl/keurmerken/sustainable-rice-platform/"
-  - "Télégramme228 on allAfrica (2020), FertiTogo (ITRA) rice advice for the Binah. https://fr.allafrica.com/stories/202006250920.html"
-  - "WOCAT / UNCCD, Le compostage en tas (Burkina Faso). https://qcat.wocat.net/fr/unccd/view/unccd_368"
+  - PhilRice PalayCheck, Land preparation. https://www.pinoyrice.com/palaycheck/land-preparation/
+  - Dobermann and Fairhurst, Rice Straw Management. https://www.scribd.com/document/354602668/Rice-straw-pdf
+  - Keurmerkenwijzer, review of the Sustainable Rice Platform label. https://keurmerkenwijzer.nl/keurmerken/sustainable-rice-platform/
+  - Télégramme228 on allAfrica (2020), FertiTogo (ITRA) rice advice for the Binah. https://fr.allafrica.com/stories/202006250920.html
+  - WOCAT / UNCCD, Le compostage en tas (Burkina Faso). https://qcat.wocat.net/fr/unccd/view/unccd_368
+  - Agritorch (2023), La subvention des engrais au Togo. https://agritorch.tg/la-subvention-des-engrais-au-togo-un-veritable-soutien-au-secteur-agricole
 pictures:
   burning: Un tas de paille brûle au bord d'une rizière au sol pâle, avec une croix près de la fumée.
   straw-loop: Une boucle fléchée va de la paille à un mouton, puis à un tas de fumier, puis à un champ de riz.
@@ -22,6 +26,7 @@ pictures:
   handful-straw: Une main tient de longs brins de paille jaune et sèche.
   handful-steaming: Une main tient de la paille brune mêlée de crottes, d'où monte de la vapeur.
   handful-dark: Une main tient une matière sombre, en fines miettes.
+  burying-straw: Un cultivateur enterre de la paille jaune à la daba, puis, après une flèche, le même sol en coupe, devenu sombre, porte de jeunes plants verts.
 cards:
   - id: problem
     kind: problem
@@ -35,17 +40,18 @@ cards:
     picture: straw-loop
     sentences:
       s4: La paille contient une grande part de la nourriture que le riz prend au sol.
-      s5: "Vous avez déjà payé cette nourriture : rendez-la à votre terre."
+      s5: "Cette nourriture coûte cher à racheter : rendez-la à votre terre."
+      s35: Par exemple, un seul sac d'engrais coûtait 18 000 francs en 2023.
       s6: Si vos moutons mangent la paille, rapportez leur fumier au champ.
       s7: Cela vaut en bas-fond, en irrigué et sur le plateau.
   - id: bury
     kind: step
-    picture: rice-land/ploughing
+    picture: burying-straw
     sentences:
-      s8: Le plus simple est d'enfouir la paille au labour.
+      s8: Le plus simple est d'enfouir la paille, donc de l'enterrer, pendant le labour.
       s9: Faites-le 3 à 4 semaines avant de planter, pour qu'elle pourrisse.
       s10: Sortez d'abord du champ les plants malades.
-      s11: Là où l'eau ne stagne pas, cultivez du niébé entre deux riz.
+      s11: Là où l'eau ne reste pas, cultivez du niébé entre deux saisons de riz.
   - id: heap
     kind: step
     picture: heap
@@ -55,6 +61,9 @@ cards:
       s14: Faites un tas long de 3 m, trois grands pas, et moitié moins large.
       s15: Montez-le à un mètre et demi, jusqu'à l'épaule.
       s16: N'y mettez ni plastique, ni herbes en graines.
+      s37:
+        text: Après le travail, lavez-vous les mains au savon.
+        safety: true
   - id: turn
     kind: step
     picture: squeeze
@@ -68,7 +77,12 @@ cards:
     picture: spreading
     sentences:
       s21: Étalez le compost mûr juste avant le labour.
-      s22: Comptez 50 kg pour 100 m², soit 5 tonnes par hectare.
+      s22:
+        text: Comptez 50 kg pour 100 m², soit 5 tonnes par hectare.
+        safety: true
+      s36:
+        text: C'est le poids d'un sac d'engrais pour un carré de 10 grands pas de côté.
+        safety: true
       s23: Si vous en avez peu, servez la pépinière et le casier le plus pauvre.
       s24: Le compost aide l'engrais, mais ne le remplace pas entièrement.
   - id: mistake
@@ -109,9 +123,15 @@ quiz:
     card: turn
     prompt: Vous prenez une poignée dans trois tas. Quel compost est mûr ?
     options:
-      a: { text: Ce compost., picture: handful-straw }
-      b: { text: Ce compost., picture: handful-steaming }
-      c: { text: Ce compost., picture: handful-dark }
+      a:
+        text: Ce compost.
+        picture: handful-straw
+      b:
+        text: Ce compost.
+        picture: handful-steaming
+      c:
+        text: Ce compost.
+        picture: handful-dark
     answer: c
     explanation: Le compost mûr est froid, sombre, et il s'émiette.
   - id: q3

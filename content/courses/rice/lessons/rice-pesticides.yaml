@@ -1,6 +1,9 @@
 id: rice-pesticides
 title: Se protéger des pesticides
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
@@ -8,14 +11,14 @@ review:
     - The first aid and the emergency number 118, with a health worker.
     - Keeping out of the field for 48 hours when the label gives no time.
 references:
-  - "Andele et al., Pratiques phytosanitaires sur le niébé dans le canton d'Akparé, Togo. https://www.ajol.info/index.php/jrsul/article/view/206945"
-  - "RIGK, Triple rinsing (after the FAO/WHO container guidelines). http://rigk.ro/en/triple-rinsing.html?page=38&language=2"
-  - "Hesperian, A Community Guide to Environmental Health, treatment for pesticide poisoning. https://iiab.me/modules/en-hesperian_health/en_cgeh_2012_full/page272.html"
+  - Andele et al., Pratiques phytosanitaires sur le niébé dans le canton d'Akparé, Togo. https://www.ajol.info/index.php/jrsul/article/view/206945
+  - RIGK, Triple rinsing (after the FAO/WHO container guidelines). http://rigk.ro/en/triple-rinsing.html?page=38&language=2
+  - Hesperian, A Community Guide to Environmental Health, treatment for pesticide poisoning. https://iiab.me/modules/en-hesperian_health/en_cgeh_2012_full/page272.html
   - "Pesticides: poisoning (farm information leaflet). http://www.fastonline.org/CD3WD_40/LSTOCK/001/SA_InfoPaks/docs/pest/pest.htm"
-  - "République Togolaise (2024), free emergency numbers. https://republiquetogolaise.com/securite/1212-10083-le-ministere-de-la-protection-civile-active-le-dispositif-national-de-prevention-et-d-alerte-incendie"
-  - "Le Nouveau Reporter, ministry notice on the atrazine and paraquat ban. https://lenouveaureporter.com/le-ministre-bataka-convie-les-citoyens-a-signaler-la-presence-de-latrazine-et-le-paraquat-sur-le-sol-togolais"
-  - "Journal du Togo, ministerial order banning glyphosate. https://journaldutogo.com/?p=31123"
-  - "Réussir, Le Togo s'interdit le glyphosate. https://www.reussir.fr/lesmarches/le-togo-sinterdit-le-glyphosate"
+  - République Togolaise (2024), free emergency numbers. https://republiquetogolaise.com/securite/1212-10083-le-ministere-de-la-protection-civile-active-le-dispositif-national-de-prevention-et-d-alerte-incendie
+  - Le Nouveau Reporter, ministry notice on the atrazine and paraquat ban. https://lenouveaureporter.com/le-ministre-bataka-convie-les-citoyens-a-signaler-la-presence-de-latrazine-et-le-paraquat-sur-le-sol-togolais
+  - Journal du Togo, ministerial order banning glyphosate. https://journaldutogo.com/?p=31123
+  - Réussir, Le Togo s'interdit le glyphosate. https://www.reussir.fr/lesmarches/le-togo-sinterdit-le-glyphosate
 pictures:
   unprotected: Un homme pulvérise pieds nus et bras nus, le nuage touchant sa peau et son visage, avec une croix.
   sealed-can: Un bidon scellé à étiquette sans marque, avec une coche, à côté d'une bouteille de boisson remplie de produit, avec une croix.
@@ -27,6 +30,7 @@ pictures:
   person-scarf: Un adulte en manches courtes et sandales, un foulard sur la bouche.
   person-covered: Un adulte en manches longues, avec pantalon, bottes, gants, lunettes et masque.
   person-boots: Un adulte en manches longues et bottes, les mains et le visage nus.
+  locked-box: Un adulte ganté ferme au cadenas une caisse de bidons, dans un abri éloigné de la maison et des enfants.
 cards:
   - id: problem
     kind: problem
@@ -36,17 +40,17 @@ cards:
         text: Un pesticide est un poison contre les insectes, les herbes ou les maladies.
         safety: true
       s2:
-        text: Il entre aussi en vous, par la peau, les yeux, le nez et la bouche.
+        text: Il entre en vous par la peau, les yeux, le nez et la bouche.
         safety: true
       s3:
-        text: Le danger est le même en bas-fond, en irrigué et sur le plateau.
+        text: Ce danger existe dans toutes les rizières.
         safety: true
   - id: why
     kind: why
     picture: sealed-can
     sentences:
       s4:
-        text: Un empoisonnement peut coûter l'argent de la récolte, et même la vie.
+        text: Un empoisonnement peut coûter tous vos sacs, et même la vie.
         safety: true
       s5:
         text: Traitez en dernier recours, après l'avis du conseiller.
@@ -71,7 +75,7 @@ cards:
         text: Un foulard ne suffit pas.
         safety: true
       s10:
-        text: Enfants, femmes enceintes ou allaitantes ne touchent ni le produit, ni ces habits.
+        text: Éloignez du produit et de ces habits les enfants et les femmes enceintes ou allaitantes.
         safety: true
   - id: spraying
     kind: step
@@ -80,14 +84,17 @@ cards:
       s11:
         text: "Faites-vous lire l'étiquette : elle fixe la dose et l'attente avant la récolte."
         safety: true
+      s35:
+        text: Ne dépassez jamais cette dose, et ne mélangez pas les produits.
+        safety: true
       s12:
-        text: Traitez par temps frais, sec et sans vent, loin des puits, des poissons et des maisons.
+        text: Traitez par temps frais, sec et sans vent, loin des points d'eau et des maisons.
         safety: true
       s13:
-        text: Travaillez sans manger, boire ni fumer, et ne soufflez jamais dans la buse.
+        text: Travaillez sans manger, boire ni fumer, et ne débouchez jamais l'appareil avec la bouche.
         safety: true
       s14:
-        text: Personne n'entre au champ pendant le délai indiqué, ou 48 heures si rien n'est indiqué.
+        text: Après le traitement, interdisez le champ le temps indiqué, ou 48 heures si rien n'est écrit.
         safety: true
   - id: cleaning
     kind: step
@@ -107,19 +114,22 @@ cards:
     picture: first-aid
     sentences:
       s18:
-        text: "Produit sur la peau : enlevez les habits et lavez à l'eau et au savon."
+        text: Si le produit touche la peau, enlevez les habits et lavez à l'eau et au savon.
         safety: true
       s19:
-        text: "Dans les yeux : rincez 15 minutes à l'eau propre, puis allez au centre de santé."
+        text: S'il touche les yeux, rincez-les 15 minutes à l'eau propre, puis allez au centre de santé.
         safety: true
       s20:
-        text: "Produit respiré : sortez à l'air libre."
+        text: Si vous l'avez respiré, allez à l'air pur.
         safety: true
       s21:
-        text: "Maux de tête, vertiges, sueurs, bave, vomissements ou souffle court : vite au centre de santé."
+        text: Maux de tête, vertiges, sueurs, bave, vomissements ou souffle court signalent un empoisonnement.
+        safety: true
+      s36:
+        text: Allez aussitôt au centre de santé, avec l'étiquette.
         safety: true
       s22:
-        text: Emportez l'étiquette et, faute de transport, appelez le 118.
+        text: Sans transport, appelez les pompiers au 118.
         safety: true
   - id: mistake
     kind: mistake
@@ -153,7 +163,7 @@ cards:
         safety: true
   - id: task
     kind: task
-    picture: sealed-can
+    picture: locked-box
     sentences:
       s31:
         text: Aujourd'hui, avec des gants, rassemblez vos produits sans les ouvrir.
@@ -171,9 +181,15 @@ quiz:
     safety: true
     prompt: Trois personnes vont préparer un produit. Laquelle est bien protégée ?
     options:
-      a: { text: Cette personne., picture: person-scarf }
-      b: { text: Cette personne., picture: person-covered }
-      c: { text: Cette personne., picture: person-boots }
+      a:
+        text: Cette personne.
+        picture: person-scarf
+      b:
+        text: Cette personne.
+        picture: person-covered
+      c:
+        text: Cette personne.
+        picture: person-boots
     answer: b
     explanation: Il faut couvrir la peau, les yeux, le nez et la bouche.
   - id: q2
@@ -186,7 +202,7 @@ quiz:
       b: Je le sens pour le reconnaître.
       c: Je l'essaie sur un petit coin.
     answer: a
-    explanation: Achetez seulement un produit scellé, étiqueté et autorisé pour le riz.
+    explanation: Sans étiquette, la dose est inconnue. Et un enfant pourrait le boire.
   - id: q3
     kind: situation
     card: mistake
@@ -197,7 +213,7 @@ quiz:
       b: Je lui donne du lait.
       c: Je l'emmène aussitôt au centre de santé.
     answer: c
-    explanation: Partez avec l'étiquette. Ne le faites pas vomir et ne donnez pas de lait.
+    explanation: Vomir peut abîmer ses poumons, et le lait ne soigne pas. Partez avec l'étiquette.
   - id: q4
     kind: situation
     card: first-aid
@@ -208,7 +224,7 @@ quiz:
       b: Je termine le travail avant de me laver.
       c: Je rince 15 minutes à l'eau propre.
     answer: c
-    explanation: Rincez tout de suite, puis allez au centre de santé avec l'étiquette.
+    explanation: L'eau enlève le poison. Allez ensuite au centre de santé, avec l'étiquette.
   - id: q5
     kind: situation
     card: cleaning
@@ -241,7 +257,7 @@ quiz:
       b: L'étiquette.
       c: Le nombre d'insectes.
     answer: b
-    explanation: Faites-vous lire l'étiquette, et suivez-la exactement.
+    explanation: Chaque produit a sa dose et son délai. Faites-vous lire l'étiquette.
   - id: q8
     kind: situation
     card: spraying
@@ -263,7 +279,7 @@ quiz:
       b: Un grand enfant.
       c: Une femme qui allaite.
     answer: a
-    explanation: Enfants, femmes enceintes ou allaitantes ne touchent jamais ces habits.
+    explanation: Ces habits portent du poison, très dangereux pour les enfants et les bébés.
   - id: q10
     kind: situation
     card: task
@@ -274,4 +290,4 @@ quiz:
       b: Dans un abri fermé à clé.
       c: Dans le grenier, près des sacs de riz.
     answer: b
-    explanation: Le produit reste sous clé, loin des enfants, des lits et de la nourriture.
+    explanation: Sous clé, le poison n'atteint ni les enfants ni la nourriture.

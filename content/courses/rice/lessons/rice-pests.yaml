@@ -1,22 +1,25 @@
 id: rice-pests
 title: Insectes, oiseaux et rats
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - Inspecting 20 hills a week.
     - Calling the advisor at 1 damaged stem in 10.
 references:
-  - "IRRI Rice Knowledge Bank, Rats. http://knowledgebank.irri.org/step-by-step-production/growth/pests-and-diseases/rats-in-pest-and-diseases"
-  - "IRRI Rice Knowledge Bank, How to construct bunds. http://knowledgebank.irri.org/step-by-step-production/pre-planting/land-preparation/how-to-construct-bunds"
-  - "Infonet-Biovision, rice stem borers. https://www.infonet-biovision.org/PlantHealth/MinorPests/spotted-stemborer-0"
-  - "PhilRice, Young rice plants can take care of themselves. https://www.philrice.gov.ph/young-rice-plants-can-take-care-of-themselves/"
-  - "CGSpace record 173342 on African rice gall midge and stem borers. https://buscador.una.edu.ni/Record/CGSpace173342"
-  - "PhilRice PalayCheck, Pest management. https://www.pinoyrice.com/palaycheck/pest-management/"
-  - "Rice Today (AfricaRice), Trouble from the sky. https://ricetoday.irri.org/trouble-from-the-sky"
+  - IRRI Rice Knowledge Bank, Rats. http://knowledgebank.irri.org/step-by-step-production/growth/pests-and-diseases/rats-in-pest-and-diseases
+  - IRRI Rice Knowledge Bank, How to construct bunds. http://knowledgebank.irri.org/step-by-step-production/pre-planting/land-preparation/how-to-construct-bunds
+  - Infonet-Biovision, rice stem borers. https://www.infonet-biovision.org/PlantHealth/MinorPests/spotted-stemborer-0
+  - PhilRice, Young rice plants can take care of themselves. https://www.philrice.gov.ph/young-rice-plants-can-take-care-of-themselves/
+  - CGSpace record 173342 on African rice gall midge and stem borers. https://buscador.una.edu.ni/Record/CGSpace173342
+  - PhilRice PalayCheck, Pest management. https://www.pinoyrice.com/palaycheck/pest-management/
+  - Rice Today (AfricaRice), Trouble from the sky. https://ricetoday.irri.org/trouble-from-the-sky
   - "de Mey and Demont, Bird Damage to Rice in Africa: Evidence and Control. https://www.scribd.com/document/495078128/346186177"
-  - "AgFax (2010), on AfricaRice work linking weeds and bird damage. http://agfax.blogspot.com/2010/05/rice-researchers-in-africa-trying-to.html"
-  - "IRRI Rice Knowledge Bank, Rodent control (non-chemical). http://knowledgebank.irri.org/training/fact-sheets/pest-management/rats/rodent-control-non-chemical-in-lowland-irrigated-rice?print=1&tmpl=component"
+  - AgFax (2010), on AfricaRice work linking weeds and bird damage. http://agfax.blogspot.com/2010/05/rice-researchers-in-africa-trying-to.html
+  - IRRI Rice Knowledge Bank, Rodent control (non-chemical). http://knowledgebank.irri.org/training/fact-sheets/pest-management/rats/rodent-control-non-chemical-in-lowland-irrigated-rice?print=1&tmpl=component
 pictures:
   scouting: Une cultivatrice écarte une touffe de riz, sur un trajet en pointillé qui traverse le champ, marqué 20.
   allies: Une araignée, une libellule et une petite guêpe chassent des insectes sur le riz, chacune avec une coche.
@@ -27,21 +30,22 @@ pictures:
   animal-caterpillar: Une chenille sur un plant de riz.
   animal-bird: Un petit oiseau à bec rouge sur un plant de riz.
   animal-spider: Une araignée sur un plant de riz.
+  onion-leaf: Une touffe de riz porte un long tube pâle et creux, comme une feuille d'oignon, avec un petit moucheron agrandi dans un rond.
 cards:
   - id: problem
     kind: problem
     picture: scouting
     sentences:
       s1: "Des feuilles trouées, des tiges coupées, des épis vidés : qui a fait cela ?"
-      s2: Les oiseaux seuls peuvent prendre plus d'un sac sur 10.
       s3: En bas-fond, en irrigué ou sur le plateau, cherchez le coupable avant d'agir.
   - id: why
     kind: why
     picture: allies
     sentences:
-      s4: Les araignées, les libellules et les petites guêpes mangent les ennemis du riz.
+      s2: À eux seuls, les oiseaux peuvent prendre un sac sur 10, ou plus.
+      s4: "Mais d'autres bêtes vous aident : araignées, libellules et petites guêpes mangent les mauvais insectes."
       s5: Elles travaillent pour vous, gratuitement.
-      s6: Traiter au hasard coûte de l'argent et tue ces amies.
+      s6: Traiter au hasard avec un insecticide coûte de l'argent et tue ces amies.
   - id: leaves
     kind: step
     picture: chewed-leaves
@@ -51,24 +55,34 @@ cards:
         text: Ne traitez pas pour ces trous pendant les 30 jours après le repiquage.
         safety: true
       s9:
-        text: Après un semis direct, comptez 40 jours.
+        text: En semis direct, cette règle vaut pendant les 40 jours après le semis.
         safety: true
-      s10: Mais si une masse de chenilles rase le champ, appelez le conseiller le jour même.
+      s10:
+        text: Mais si une masse de chenilles rase le champ, appelez le conseiller le jour même.
+        safety: true
+      s33:
+        text: Même plus tard, ne traitez jamais sans son avis, ni avec un produit du coton.
+        safety: true
+      s34:
+        text: Écoutez d'abord la leçon sur les pesticides.
+        safety: true
   - id: borers
     kind: step
     picture: borer
     sentences:
       s11: Le foreur est une chenille qui vit dans la tige.
-      s12: La pousse du milieu sèche, ou l'épi sort blanc, et ils s'arrachent facilement.
+      s12: La pousse du milieu sèche, ou bien l'épi sort blanc et vide.
+      s35: Si vous tirez dessus, cela s'arrache facilement.
       s13: Aucun produit ne remplira cet épi.
       s14: Appelez le conseiller dès qu'une tige sur 10 est touchée.
       s15: Après la récolte, enfouissez ou inondez les pieds coupés, où le foreur se cache.
   - id: midge
     kind: step
-    picture: rice-site/neighbours
+    picture: onion-leaf
     sentences:
-      s16: Une tige creuse comme une feuille d'oignon signale un petit moucheron.
-      s17: Contre lui, plantez tôt, avec vos voisins, et évitez l'excès d'urée.
+      s16: Une tige creuse comme une feuille d'oignon est l'œuvre d'un petit moucheron.
+      s36: Elle ne donnera pas d'épi.
+      s17: Contre ce moucheron, plantez tôt, avec vos voisins, et évitez l'excès d'urée.
       s18: Sur le plateau, contre les termites, semez à temps et utilisez du compost bien mûr.
   - id: birds
     kind: step
@@ -108,14 +122,21 @@ quiz:
     card: why
     prompt: Laquelle de ces bêtes protège votre riz ?
     options:
-      a: { text: Cette bête., picture: animal-caterpillar }
-      b: { text: Cette bête., picture: animal-bird }
-      c: { text: Cette bête., picture: animal-spider }
+      a:
+        text: Cette bête.
+        picture: animal-caterpillar
+      b:
+        text: Cette bête.
+        picture: animal-bird
+      c:
+        text: Cette bête.
+        picture: animal-spider
     answer: c
     explanation: L'araignée mange les insectes qui attaquent le riz.
   - id: q2
     kind: situation
     card: leaves
+    safety: true
     prompt: Deux semaines après le repiquage, quelques feuilles sont trouées. Que faites-vous ?
     options:
       a: Je traite tout le champ aussitôt.
@@ -139,7 +160,7 @@ quiz:
     prompt: Un épi blanc s'arrache facilement quand vous tirez. Qui est le coupable ?
     options:
       a: Un oiseau.
-      b: Une araignée des rizières.
+      b: Une maladie des feuilles.
       c: Le foreur de tige.
     answer: c
     explanation: Le foreur a rongé la tige de l'intérieur.

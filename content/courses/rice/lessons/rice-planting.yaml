@@ -1,17 +1,22 @@
 id: rice-planting
 title: Repiquer ou semer en ligne
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - Sowing 4 to 5 grains a hole and 50 kg a hectare when sowing direct.
     - Resowing empty holes about 12 days after direct sowing.
+    - The example saving from line sowing (50 kg against 80 kg a hectare broadcast, at 550 FCFA a kilogram).
 references:
-  - "Farm Warehouse, Step by Step Rice Production in Nigeria (trade site) (also gives pesticide advice that must not be copied). https://farmwarehouse.ng/step-by-step-maize-production-in-nigeria/"
-  - "TalkAg, note on growing upland rice in Togo (farmer platform). https://www.talkag.com/post/?src=37843"
-  - "Seed Co Malawi, NERICA 4 growing guide (seed company). https://seedcogroup.com/mw/fieldcrops/grow-nerica-4-rice-with-seed-co-expert-guide"
-  - "PhilRice, How to transplant rice. https://www.pinoyrice.com/keycheck3-crop-establishment/how-to-transplant-rice/"
-  - "Rice technology packages in the Collines, Benin (dissertation), sowing. http://memoireonline.com/11/13/8014/m_La-micro-finance-dans-l-adoption-de-nouveaux-paquets-technologiques-de-production-de-riz-dans-le-d44.html"
+  - Farm Warehouse, Step by Step Rice Production in Nigeria (trade site) (also gives pesticide advice that must not be copied). https://farmwarehouse.ng/step-by-step-maize-production-in-nigeria/
+  - TalkAg, note on growing upland rice in Togo (farmer platform). https://www.talkag.com/post/?src=37843
+  - Seed Co Malawi, NERICA 4 growing guide (seed company). https://seedcogroup.com/mw/fieldcrops/grow-nerica-4-rice-with-seed-co-expert-guide
+  - PhilRice, How to transplant rice. https://www.pinoyrice.com/keycheck3-crop-establishment/how-to-transplant-rice/
+  - Rice technology packages in the Collines, Benin (dissertation), sowing. http://memoireonline.com/11/13/8014/m_La-micro-finance-dans-l-adoption-de-nouveaux-paquets-technologiques-de-production-de-riz-dans-le-d44.html
+  - Nzaranews (2023), Les prix des semences certifiées revus à la hausse. https://nzaranews.com/togo-les-prix-des-semences-certifiees-revus-a-la-hausse
 pictures:
   broadcast: Un cultivateur courbé cherche les herbes dans un riz en désordre, serré par endroits et vide ailleurs.
   two-methods: À gauche, une femme repique des plants en ligne dans la boue, et à droite, un homme sème en ligne sur un plateau.
@@ -22,6 +27,7 @@ pictures:
   hill-shallow: Vue en coupe, trois plants debout, les racines juste sous la surface de la boue.
   hill-deep: Vue en coupe, trois plants enfoncés dans la boue jusqu'à la moitié des feuilles.
   hill-surface: Vue en coupe, trois plants penchés, les racines posées à l'air sur la boue.
+  fistful: Vue en coupe, une grosse poignée de plants enfoncée très bas et jaunie, avec une croix, à côté d'une touffe peu profonde aux nombreuses tiges, avec une coche.
 cards:
   - id: problem
     kind: problem
@@ -29,12 +35,13 @@ cards:
     sentences:
       s1: Quand on jette la semence à la volée, le riz lève en désordre.
       s2: Ici, les plants s'étouffent, et là, le sol reste vide.
-      s3: Pour désherber, vous ne savez plus où poser le pied.
+      s3: Pour désherber, vous ne savez plus où marcher.
   - id: why
     kind: why
     picture: two-methods
     sentences:
-      s4: Semer en ligne économise presque la moitié de la semence, et facilite le désherbage.
+      s4: Semer en ligne facilite le désherbage et économise au moins un tiers de la semence.
+      s36: Par exemple, cela fait environ 4 000 francs par quart d'hectare, au prix de 2023.
       s5: Repiquer, c'est replanter au champ les plants de la pépinière.
       s6: Repiquez en irrigué, et dans un bas-fond où vous maîtrisez l'eau.
       s7: Semez directement sur le plateau, ou dans un bas-fond où l'eau est incertaine.
@@ -59,7 +66,8 @@ cards:
     picture: seed-hole
     sentences:
       s15: Pour semer directement, attendez que la pluie ait bien mouillé le sol.
-      s16: Mettez 4 à 5 grains par trou, sous 2 à 3 cm de terre.
+      s37: Creusez de 2 à 3 cm, jusqu'au premier pli du doigt.
+      s16: Mettez 4 à 5 grains par trou, puis recouvrez.
       s17: Prévoyez 500 g pour 100 m², soit 50 kg par hectare.
       s18: Sur le plateau, semez des grains secs.
       s19: Les grains déjà germés vont seulement sur la boue.
@@ -69,16 +77,16 @@ cards:
     sentences:
       s20: Gardez quelques plants en réserve au bord du casier.
       s21: Dans les 7 jours après le repiquage, remplacez les touffes mortes.
-      s22: Après un semis direct, ressemez les trous vides vers le douzième jour.
+      s22: Ressemez les trous vides environ 12 jours après un semis direct.
   - id: mistake
     kind: mistake
-    picture: depth
+    picture: fistful
     sentences:
       s23: L'erreur, c'est d'enfoncer une grosse poignée de plants tout au fond de la boue.
       s24: Trop nombreux, ils se disputent la nourriture.
       s25: Trop profonds, ils font peu de nouvelles tiges.
-      s34: La méthode intensive, à un seul plant, demande des plants très jeunes et une eau maîtrisée.
-      s35: Essayez-la d'abord sur un casier, avec votre conseiller.
+      s34: Un plant unique par touffe demande des plants très jeunes et une eau bien maîtrisée.
+      s35: Essayez cette méthode sur un seul casier, avec votre conseiller.
   - id: recap
     kind: recap
     picture: knotted-line
@@ -92,7 +100,7 @@ cards:
     picture: knotted-line
     sentences:
       s30: Cette semaine, nouez votre corde et plantez un premier casier avec elle.
-      s31: Posez ensuite au sol un carré de bâtons de 1 m de côté.
+      s31: Tracez ensuite un carré de 1 m de côté, soit un grand pas.
       s32: Vous devez y compter environ 25 touffes.
 quiz:
   - id: q1
@@ -110,11 +118,17 @@ quiz:
     card: transplant
     prompt: Quelle touffe est repiquée à la bonne profondeur ?
     options:
-      a: { text: Cette touffe., picture: hill-shallow }
-      b: { text: Cette touffe., picture: hill-deep }
-      c: { text: Cette touffe., picture: hill-surface }
+      a:
+        text: Cette touffe.
+        picture: hill-shallow
+      b:
+        text: Cette touffe.
+        picture: hill-deep
+      c:
+        text: Cette touffe.
+        picture: hill-surface
     answer: a
-    explanation: Les racines entrent de 2 à 3 cm dans la boue.
+    explanation: À 2 ou 3 cm, le plant tient debout et fait vite de nouvelles tiges.
   - id: q3
     kind: situation
     card: spacing
@@ -124,7 +138,7 @@ quiz:
       b: Une main ouverte.
       c: Toute la longueur du bras.
     answer: b
-    explanation: Une main grande ouverte fait environ 20 cm.
+    explanation: Une main ouverte fait environ 20 cm. Chaque touffe a ainsi sa place.
   - id: q4
     kind: situation
     card: transplant
@@ -161,7 +175,7 @@ quiz:
     prompt: La pluie a mouillé votre champ de plateau. Quels grains semez-vous ?
     options:
       a: Des grains déjà germés.
-      b: Des grains à longue racine.
+      b: Des grains trempés trois jours.
       c: Des grains secs.
     answer: c
     explanation: Les grains germés vont seulement sur la boue. Ailleurs, ils sèchent.
@@ -170,9 +184,9 @@ quiz:
     card: why
     prompt: Que gagnez-vous en semant en ligne ?
     options:
-      a: Un riz plus parfumé.
+      a: Un champ sans herbes.
       b: Un désherbage plus facile.
-      c: Une protection contre les oiseaux.
+      c: Un riz qui se passe d'engrais.
     answer: b
     explanation: Vous passez entre les lignes, et vous économisez aussi la semence.
   - id: q9

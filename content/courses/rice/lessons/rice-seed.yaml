@@ -1,16 +1,20 @@
 id: rice-seed
 title: Trier et tester la semence
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - Testing about one month before sowing.
     - Sowing a third more seed at 60 to 80% germination, and replacing it below 60%.
+    - Drying floated seed in the shade before upland sowing, and how to wet treated seed safely. No source was read for either.
 references:
-  - "IRRI Rice Knowledge Bank, How to ensure seed quality. http://knowledgebank.irri.org/step-by-step-production/pre-planting/seed-quality"
-  - "IRRI Rice Knowledge Bank, Measuring seed germination. http://www.knowledgebank.irri.org/training/fact-sheets/management-of-other-crop-problems-fact-sheet-category/measuring-seed-germination-fact-sheet?tmpl=component&print=1"
-  - "Rice Knowledge Management Portal (India), Seed germination testing. http://rkmp.co.in/content/seed-germination-testing-1"
-  - "Farm Radio International, Select healthy rice seeds for planting. https://scripts.farmradio.fm/radio-script/select-healthy-rice-seeds-planting/"
+  - IRRI Rice Knowledge Bank, How to ensure seed quality. http://knowledgebank.irri.org/step-by-step-production/pre-planting/seed-quality
+  - IRRI Rice Knowledge Bank, Measuring seed germination. http://www.knowledgebank.irri.org/training/fact-sheets/management-of-other-crop-problems-fact-sheet-category/measuring-seed-germination-fact-sheet?tmpl=component&print=1
+  - Rice Knowledge Management Portal (India), Seed germination testing. http://rkmp.co.in/content/seed-germination-testing-1
+  - Farm Radio International, Select healthy rice seeds for planting. https://scripts.farmradio.fm/radio-script/select-healthy-rice-seeds-planting/
 pictures:
   gaps: Un cultivateur regarde des lignes de jeune riz où il manque un plant sur deux.
   sprout: Trois grains de riz agrandis, un vide ouvert, un plein sans germe et un plein avec sa racine et sa pousse.
@@ -21,6 +25,7 @@ pictures:
   test-half: Un tissu où la moitié des grains portent une racine et une pousse.
   test-few: Un tissu où quelques grains seulement portent une racine et une pousse.
   test-most: Un tissu où presque tous les grains portent une racine et une pousse.
+  paying-twice: Un cultivateur tend des billets pour un deuxième sac de semence, devant un premier sac vide et un champ presque nu.
 cards:
   - id: problem
     kind: problem
@@ -28,39 +33,16 @@ cards:
     sentences:
       s1: Vous avez labouré et semé, mais la moitié du riz ne lève pas.
       s2: Pourtant, les grains semblaient beaux.
-      s3: Une semence trop vieille ou mal gardée peut mourir sans que cela se voie.
+      s3: Après 6 mois dans un sac ordinaire, une semence peut mourir sans que cela se voie.
   - id: why
     kind: why
-    picture: sprout
+    picture: paying-twice
     sentences:
       s4: Ressemer, c'est payer la semence deux fois et perdre de bonnes pluies.
+      s33: Par exemple, 10 kg de semence certifiée coûtaient 5 500 francs en 2023.
       s5: Un test gratuit vous dit si vos grains sont vivants.
       s6: Faites-le un mois avant le semis, pour avoir le temps de changer de semence.
       s7: Il sert en bas-fond, en irrigué et sur le plateau.
-  - id: test
-    kind: step
-    picture: grid
-    sentences:
-      s8: Prenez des grains en haut, au milieu et au fond du sac.
-      s9: Posez 100 grains sur un tissu mouillé, en 10 lignes de 10.
-      s10: Repliez le tissu et gardez-le à l'ombre.
-      s11: "Aspergez-le chaque jour : il doit rester humide, sans baigner dans l'eau."
-  - id: count
-    kind: step
-    picture: counts
-    sentences:
-      s12: Après 7 jours, comptez les grains qui ont une racine et une pousse.
-      s13: Avec plus de 80 grains germés, votre semence est bonne.
-      s14: Entre 60 et 80, semez 4 bols au lieu de 3.
-      s15: En dessous de 60, changez de semence.
-  - id: floating
-    kind: step
-    picture: bucket
-    sentences:
-      s16: Juste avant de semer, vannez la semence et enlevez les grains tachés.
-      s17: Versez-la dans un seau d'eau propre et remuez pendant 2 minutes.
-      s18: "Retirez les grains qui flottent : ils sont vides ou mal remplis."
-      s19: Semez ceux du fond, sans les remettre mouillés au magasin.
   - id: treated
     kind: step
     picture: coloured-seed
@@ -71,9 +53,38 @@ cards:
       s21:
         text: Ne la mangez jamais, même lavée, et ne la donnez pas aux poules.
         safety: true
+      s36:
+        text: Ne la trempez ni dans un récipient de cuisine, ni dans le ruisseau.
+        safety: true
       s22:
         text: Touchez-la avec des gants et gardez-la sous clé, loin des enfants.
         safety: true
+  - id: test
+    kind: step
+    picture: grid
+    sentences:
+      s34: "Après la récolte, le grain dort souvent 1 à 2 mois : attendez pour le tester."
+      s8: Prenez des grains en haut, au milieu et au fond du sac.
+      s9: Posez 100 grains sur un tissu mouillé, en 10 lignes de 10.
+      s10: Repliez le tissu et gardez-le à l'ombre.
+      s11: "Aspergez-le chaque jour : il doit rester humide, sans baigner dans l'eau."
+  - id: count
+    kind: step
+    picture: counts
+    sentences:
+      s12: Après 7 jours, comptez les grains qui ont une racine et une pousse.
+      s13: Avec plus de 80 grains germés, votre semence est bonne.
+      s14: "Entre 60 et 80, semez davantage : 4 bols au lieu de 3."
+      s15: En dessous de 60, changez de semence.
+  - id: floating
+    kind: step
+    picture: bucket
+    sentences:
+      s16: Juste avant de semer, vannez la semence et enlevez les grains tachés.
+      s17: Versez-la dans un seau d'eau propre et remuez pendant 2 minutes.
+      s18: "Retirez les grains qui flottent : ils sont vides ou mal remplis."
+      s19: Semez ceux du fond, sans les remettre mouillés au magasin.
+      s35: Pour le plateau, laissez-les d'abord sécher à l'ombre.
   - id: mistake
     kind: mistake
     picture: sprout
@@ -132,11 +143,17 @@ quiz:
     card: count
     prompt: Vous avez testé trois semences. Quel test montre celle à semer ?
     options:
-      a: { text: Ce test., picture: test-half }
-      b: { text: Ce test., picture: test-few }
-      c: { text: Ce test., picture: test-most }
+      a:
+        text: Ce test.
+        picture: test-half
+      b:
+        text: Ce test.
+        picture: test-few
+      c:
+        text: Ce test.
+        picture: test-most
     answer: c
-    explanation: Avec une bonne semence, plus de 80 grains sur 100 germent.
+    explanation: Quand plus de 80 grains sur 100 germent, le champ lève sans grands vides.
   - id: q5
     kind: recall
     card: count
@@ -181,13 +198,13 @@ quiz:
   - id: q9
     kind: situation
     card: test
-    prompt: Vos 100 grains sont dans le tissu. Où le posez-vous ?
+    prompt: Votre semence a été récoltée la semaine dernière. Quand la testez-vous ?
     options:
-      a: À l'ombre.
-      b: En plein soleil.
-      c: Tout près du feu.
+      a: Dans 1 à 2 mois.
+      b: Dès aujourd'hui.
+      c: Le jour même du semis.
     answer: a
-    explanation: À l'ombre, le tissu reste humide et les germes ne brûlent pas.
+    explanation: Un grain tout juste récolté dort souvent. Il germe mal, même s'il est vivant.
   - id: q10
     kind: recall
     card: floating

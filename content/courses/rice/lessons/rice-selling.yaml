@@ -1,25 +1,28 @@
 id: rice-selling
 title: Étuver, vendre et compter
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - The example budget (420,000 FCFA of costs, 3,500 kg of paddy at 175 FCFA). No Togolese farm-gate price was found.
-    - The yield of 55 to 65 kg of rice from 100 kg of paddy, and fewer brokens with rubber rollers.
+    - About 64 kg of rice from 100 kg of paddy in a good mill, which is worked out from national figures.
 references:
-  - "Technical efficiency of irrigated rice farms in Togo (dissertation), sector overview. http://memoireonline.com/01/10/3090/m_Evaluation-de-lefficience-technique-des-exploitations-riricoles-du-perimetre-irrigu14.html"
-  - "Nzaranews (2023), Les prix des semences certifiées revus à la hausse. https://nzaranews.com/togo-les-prix-des-semences-certifiees-revus-a-la-hausse"
-  - "Agritorch (2023), La subvention des engrais au Togo. https://agritorch.tg/la-subvention-des-engrais-au-togo-un-veritable-soutien-au-secteur-agricole"
-  - "AfricaRice and partners, Cashing in with parboiled rice (video summary). https://kenaff.fo-library.org/videos/cashing-in-with-parboiled-rice"
-  - "CNRA Côte d'Ivoire, Technologie GEM. https://cnra.ci/technologie-gem/"
-  - "IRRI (2016), Rice milling situation and technology in Bangladesh. https://www.scribd.com/document/591689826/RiceMillingReportDecember16"
-  - "Gapola (2020), ANSAT purchase and sale prices. https://gapola.tg/togo-lansat-accroit-la-bancarisation-des-producteurs/"
-  - "Contract Farming and Rice Quality Upgrading under ESOP in Togo (University of Ghana thesis, copy of the abstract). https://eduprojecttopics.com/contract-farming-and-rice-quality-upgrading-assessing-smallholder-farmers-motivation-performance-and-constraints-under-the-business-services-and-farmers-organisation-esop-in-togo/"
+  - Technical efficiency of irrigated rice farms in Togo (dissertation), sector overview. http://memoireonline.com/01/10/3090/m_Evaluation-de-lefficience-technique-des-exploitations-riricoles-du-perimetre-irrigu14.html
+  - Nzaranews (2023), Les prix des semences certifiées revus à la hausse. https://nzaranews.com/togo-les-prix-des-semences-certifiees-revus-a-la-hausse
+  - Agritorch (2023), La subvention des engrais au Togo. https://agritorch.tg/la-subvention-des-engrais-au-togo-un-veritable-soutien-au-secteur-agricole
+  - AfricaRice and partners, Cashing in with parboiled rice (video summary). https://kenaff.fo-library.org/videos/cashing-in-with-parboiled-rice
+  - CNRA Côte d'Ivoire, Technologie GEM. https://cnra.ci/technologie-gem/
+  - IRRI (2016), Rice milling situation and technology in Bangladesh. https://www.scribd.com/document/591689826/RiceMillingReportDecember16
+  - Gapola (2020), ANSAT purchase and sale prices. https://gapola.tg/togo-lansat-accroit-la-bancarisation-des-producteurs/
+  - Contract Farming and Rice Quality Upgrading under ESOP in Togo (University of Ghana thesis, copy of the abstract). https://eduprojecttopics.com/contract-farming-and-rice-quality-upgrading-assessing-smallholder-farmers-motivation-performance-and-constraints-under-the-business-services-and-farmers-organisation-esop-in-togo/
 pictures:
   heaped-bowl: Un bol de commerçant débordant de paddy, avec une croix, à côté d'un sac sur une balance, avec une coche.
   grades: Trois tas de riz, en grains entiers, brisés et finement brisés, sous des piles de pièces de plus en plus basses.
   steamer: Une marmite en coupe sur le feu, avec l'eau au fond et le paddy au-dessus, dans un panier percé traversé par la vapeur.
-  milling: Un sac de paddy marqué 100 kg entre dans un moulin, d'où sortent un sac de riz marqué 55 à 65 kg, du son et des enveloppes.
+  milling: Un sac de paddy marqué 100 kg entre dans un moulin, d'où sortent un sac de riz marqué 64 kg, du son et des enveloppes.
   weighing: Des cultivatrices et un acheteur regardent une balance dont l'aiguille est sur 0, près de sacs et d'un papier signé.
   notebook: Un cahier à deux colonnes, avec des sacs de paddy marqués 612 500, puis semence, engrais et daba marqués 420 000, et en bas 192 500.
   pot-above: Une marmite en coupe sur le feu, le paddy dans un panier au-dessus de l'eau.
@@ -47,8 +50,10 @@ cards:
     sentences:
       s8: Étuver, c'est passer le paddy à la vapeur, pour qu'il casse moins.
       s9: Faites-le seulement si votre acheteur le demande.
-      s10: Lavez le paddy, chauffez-le dans l'eau sans bouillir, puis laissez-le une nuit hors du feu.
-      s11: Égouttez-le et passez-le 30 minutes à la vapeur, jusqu'à ce que les enveloppes s'ouvrent.
+      s10: Lavez le paddy, puis chauffez-le dans une eau très chaude, sans la faire bouillir.
+      s31: Laissez-le tremper une nuit, hors du feu.
+      s11: Égouttez-le et placez-le dans un panier percé, au-dessus de l'eau bouillante.
+      s32: Laissez passer la vapeur environ 30 minutes, jusqu'à ce que les enveloppes s'ouvrent.
       s12:
         text: Ne touchez pas l'eau chaude, et éloignez les enfants.
         safety: true
@@ -58,8 +63,9 @@ cards:
     sentences:
       s13: Séchez le paddy étuvé au soleil, puis finissez à l'ombre.
       s14: Étuvé ou non, apportez au moulin un paddy sec, d'une seule variété.
-      s15: Avec 100 kg de paddy, vous obtenez environ 55 à 65 kg de riz.
-      s16: Vérifiez que son prix paie le paddy, le moulin et le transport.
+      s15: Avec 100 kg de paddy, un bon moulin donne environ 64 kg de riz.
+      s33: Un moulin à rouleau d'acier en donne 55 au plus.
+      s16: Vérifiez que la vente de ce riz paiera le paddy, le moulin et le transport.
   - id: selling
     kind: step
     picture: weighing
@@ -72,9 +78,11 @@ cards:
     picture: notebook
     sentences:
       s20: L'erreur, c'est de prendre l'argent de la vente pour le bénéfice.
-      s21: Par exemple, la récolte d'un hectare vaut 612 500 francs, riz mangé compris.
+      s21: Par exemple, la récolte d'un hectare vaut 612 500 francs, en comptant le riz mangé.
       s22: Semence, engrais, labour, transport et travail, même celui de la famille, coûtent 420 000 francs.
       s23: "Le bénéfice est ce qui reste : 192 500 francs."
+      s34: Pour un quart d'hectare, cela fait environ 48 000 francs.
+      s35: Retirez encore le loyer du champ et les intérêts, si vous en payez.
   - id: recap
     kind: recap
     picture: weighing
@@ -89,6 +97,7 @@ cards:
     sentences:
       s28: Cette semaine, entrez vos dépenses et vos ventes dans l'application.
       s29: Divisez les dépenses par le nombre de kilos récoltés.
+      s36: Dans notre exemple, chaque kilo coûte 120 francs.
       s30: En dessous de ce prix par kilo, vous vendez votre paddy à perte.
 quiz:
   - id: q1
@@ -106,11 +115,17 @@ quiz:
     card: soaking
     prompt: Vous passez votre paddy à la vapeur. Quelle marmite est bien installée ?
     options:
-      a: { text: Cette marmite., picture: pot-above }
-      b: { text: Cette marmite., picture: pot-under }
-      c: { text: Cette marmite., picture: pot-dry }
+      a:
+        text: Cette marmite.
+        picture: pot-above
+      b:
+        text: Cette marmite.
+        picture: pot-under
+      c:
+        text: Cette marmite.
+        picture: pot-dry
     answer: a
-    explanation: Le paddy reste au-dessus de l'eau. Seule la vapeur le traverse.
+    explanation: Plongé dans l'eau, le paddy cuirait. Seule la vapeur doit le traverser.
   - id: q3
     kind: situation
     card: mistake

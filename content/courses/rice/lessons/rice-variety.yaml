@@ -1,18 +1,21 @@
 id: rice-variety
 title: Choisir sa variété
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - The cycle lengths of IR 841, Jasmine 85 and upland NERICA.
     - Renewing with certified seed at least every 3 seasons.
 references:
-  - "IRRI Rice Knowledge Bank, Three growth phases. http://www.knowledgebank.irri.org/extension/index.php/three-growth-phases"
-  - "Savoir News quoting ITRA (2022), Deux variétés de riz prêtes à être vulgarisées. https://savoirnews.net/blog/2022/01/28/booster-la-production-rizicole-au-togo-deux-varietes-de-riz-pretes-a-etre-vulgarisees"
-  - "PANA quoting ITRA, Le Nerica pourrait relancer la riziculture pluviale au Togo. http://www.panapress.com/Le-Nerica-pourrait-relancer-la-riziculture-pluviale-au-Togo--12-701477-15-lang3-index.html"
-  - "Seed Co Malawi, NERICA 4 growing guide (seed company). https://seedcogroup.com/mw/fieldcrops/grow-nerica-4-rice-with-seed-co-expert-guide"
-  - "IRRI Rice Knowledge Bank, How to ensure seed quality. http://knowledgebank.irri.org/step-by-step-production/pre-planting/seed-quality"
-  - "Nzaranews (2023), Les prix des semences certifiées revus à la hausse. https://nzaranews.com/togo-les-prix-des-semences-certifiees-revus-a-la-hausse"
+  - IRRI Rice Knowledge Bank, Three growth phases. http://www.knowledgebank.irri.org/extension/index.php/three-growth-phases
+  - Savoir News quoting ITRA (2022), Deux variétés de riz prêtes à être vulgarisées. https://savoirnews.net/blog/2022/01/28/booster-la-production-rizicole-au-togo-deux-varietes-de-riz-pretes-a-etre-vulgarisees
+  - PANA quoting ITRA, Le Nerica pourrait relancer la riziculture pluviale au Togo. http://www.panapress.com/Le-Nerica-pourrait-relancer-la-riziculture-pluviale-au-Togo--12-701477-15-lang3-index.html
+  - Seed Co Malawi, NERICA 4 growing guide (seed company). https://seedcogroup.com/mw/fieldcrops/grow-nerica-4-rice-with-seed-co-expert-guide
+  - IRRI Rice Knowledge Bank, How to ensure seed quality. http://knowledgebank.irri.org/step-by-step-production/pre-planting/seed-quality
+  - Nzaranews (2023), Les prix des semences certifiées revus à la hausse. https://nzaranews.com/togo-les-prix-des-semences-certifiees-revus-a-la-hausse
 pictures:
   mixed-field: Une rizière mélangée, avec des plants hauts et bas, certains verts et d'autres déjà jaunes.
   extra-bags: Deux piles de sacs de paddy, marquées 20 et 24, la plus grande près d'un sac de semence étiqueté.
@@ -23,6 +26,7 @@ pictures:
   bag-open: Un sac grand ouvert, avec un bol posé sur les grains.
   bag-tied: Un sac noué avec une ficelle, sans étiquette.
   bag-labelled: Un sac fermé par une couture, avec une étiquette cousue.
+  reading-label: Dans une boutique, un vendeur montre du doigt à une cultivatrice l'étiquette d'un sac de semence cousu, agrandie dans un rond.
 cards:
   - id: problem
     kind: problem
@@ -51,25 +55,28 @@ cards:
     kind: step
     picture: field-match
     sentences:
-      s12: En bas-fond et en irrigué, le riz parfumé IR 841 mûrit en 120 jours environ.
+      s12: En bas-fond et en irrigué, vous pouvez prendre le riz parfumé IR 841.
+      s35: Il mûrit environ 120 jours après le semis.
       s13: Le Jasmine 85 demande 130 jours, donc de l'eau plus longtemps.
-      s14: Sur les terres hautes, prenez un Nérica de plateau, mûr en 90 à 100 jours.
+      s14: Sur le plateau, prenez un Nérica de plateau, mûr 90 à 100 jours après le semis.
+      s33: Les deux autres variétés y manqueraient d'eau.
   - id: certified
     kind: step
-    picture: extra-bags
+    picture: reading-label
     sentences:
       s15: Achetez de la semence certifiée, c'est-à-dire contrôlée, dans un sac cousu avec son étiquette.
+      s34: Par exemple, le kilo coûtait 550 francs en 2023.
       s16: Faites-vous lire le nom de la variété et la date.
       s17: Semez une seule variété par parcelle.
-      s18: Renouvelez votre semence au moins toutes les 3 campagnes.
+      s18: Rachetez de la semence certifiée au moins une fois toutes les 3 récoltes.
   - id: saving
     kind: step
     picture: roguing
     sentences:
       s19: Pour garder votre propre semence, marquez le coin le plus sain du champ.
       s20: Arrachez-y les plants différents des autres.
-      s21: Récoltez, battez et stockez ce coin à part.
-      s22: "Ne ressemez pas un riz vendu comme hybride : ses grains donnent des plants inégaux."
+      s21: Récoltez, battez et stockez à part le riz de ce coin.
+      s22: "Si l'étiquette porte le mot hybride, ne ressemez pas votre récolte : les plants seraient inégaux."
   - id: mistake
     kind: mistake
     picture: trial-corner
@@ -118,9 +125,15 @@ quiz:
     card: certified
     prompt: Vous achetez de la semence certifiée. Quel sac prenez-vous ?
     options:
-      a: { text: Ce sac., picture: bag-open }
-      b: { text: Ce sac., picture: bag-tied }
-      c: { text: Ce sac., picture: bag-labelled }
+      a:
+        text: Ce sac.
+        picture: bag-open
+      b:
+        text: Ce sac.
+        picture: bag-tied
+      c:
+        text: Ce sac.
+        picture: bag-labelled
     answer: c
     explanation: La semence certifiée se vend dans un sac cousu, avec son étiquette.
   - id: q4
@@ -190,6 +203,6 @@ quiz:
     options:
       a: Une seule variété.
       b: Deux, mélangées.
-      c: Toutes celles que je possède.
+      c: Trois, pour partager le risque.
     answer: a
     explanation: Avec une seule variété, tout le champ mûrit en même temps.

@@ -1,6 +1,9 @@
 id: rice-water
 title: Gérer l'eau
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
@@ -8,10 +11,10 @@ review:
     - Draining 10 days before harvest, sooner on clay and later on sand.
     - The bilharzia advice, with a health worker.
 references:
-  - "PhilRice, Water management practices at different growth stages. https://www.pinoyrice.com/keycheck6-water-management/water-management-practices-at-different-growth-stages/"
-  - "IRRI water management course, Water management during crop growth. http://knowledgebank.irri.org/ewatermgt/courses/course1/modules/module03/m03l03.html"
-  - "Guyana Rice Development Board, Tillering stage management. http://grdb.gy/paddy-production-tillering-stage-management-considerations/"
-  - "Rice Knowledge Management Portal (India), Water management. http://www.rkmp.co.in/content/water-management-1"
+  - PhilRice, Water management practices at different growth stages. https://www.pinoyrice.com/keycheck6-water-management/water-management-practices-at-different-growth-stages/
+  - IRRI water management course, Water management during crop growth. http://knowledgebank.irri.org/ewatermgt/courses/course1/modules/module03/m03l03.html
+  - Guyana Rice Development Board, Tillering stage management. http://grdb.gy/paddy-production-tillering-stage-management-considerations/
+  - Rice Knowledge Management Portal (India), Water management. http://www.rkmp.co.in/content/water-management-1
 pictures:
   too-deep: Une touffe maigre noyée dans une eau haute, avec une croix, et une touffe aux nombreuses tiges dans une eau mince, avec une coche.
   panicles: Un épi lourd et courbé au-dessus d'un sol inondé, à côté d'un épi dressé et vide au-dessus d'un sol craquelé.
@@ -22,6 +25,8 @@ pictures:
   water-high: Une jeune touffe de riz en coupe, dans l'eau jusqu'au bout des feuilles.
   water-thin: Une jeune touffe de riz en coupe, le pied dans une eau mince.
   water-none: Une jeune touffe de riz en coupe, sur un sol sec et fendu.
+  flowering-water: Une tige gonflée par son épi caché et un riz en fleur, les pieds dans une eau cotée 5 cm, près de trois doigts couchés.
+  boots: Dans l'eau d'une rizière où vivent de petits escargots, des jambes en bottes, avec une coche, et des pieds nus, avec une croix.
 cards:
   - id: problem
     kind: problem
@@ -34,8 +39,8 @@ cards:
     kind: why
     picture: panicles
     sentences:
-      s4: Trop d'eau au début, c'est moins d'épis.
-      s5: Pas assez d'eau à la floraison, ce sont des grains vides.
+      s4: Avec trop d'eau au début, le riz fait moins d'épis.
+      s5: S'il manque d'eau à la floraison, ses grains restent vides.
       s6: Dans les deux cas, vous perdez des sacs.
       s7: En bas-fond et en irrigué, réglez donc l'eau selon l'âge du riz.
   - id: young
@@ -48,7 +53,7 @@ cards:
       s11: Faites monter l'eau doucement quand les plants ont 3 feuilles.
   - id: flowering
     kind: step
-    picture: panicles
+    picture: flowering-water
     sentences:
       s12: L'épi se forme d'abord caché dans la tige, puis il sort et fleurit.
       s13: Pendant tout ce temps, gardez 5 cm d'eau, soit trois doigts.
@@ -58,20 +63,21 @@ cards:
     picture: draining
     sentences:
       s15: Videz le casier environ 10 jours avant la récolte.
-      s16: Faites-le un peu plus tôt sur l'argile, un peu plus tard sur le sable.
+      s16: Videz un peu plus tôt en terre collante, un peu plus tard sur le sable.
       s17: Écrasez d'abord un grain entre vos doigts.
       s18: S'il en sort du lait, gardez encore l'eau.
   - id: rainfed
     kind: step
     picture: mending
     sentences:
-      s19: "Dans un bas-fond sans canal, gardez toute l'eau utile : rien ne garantit la prochaine pluie."
+      s19: Dans un bas-fond sans canal, gardez votre eau tant que le riz en a besoin.
+      s34: Rien ne garantit la prochaine pluie.
       s20: Après chaque orage, faites le tour des diguettes et bouchez les trous.
       s21: Sur le plateau, désherbez tôt, car les herbes boivent l'eau du riz.
       s22: Couvrez aussi le sol de paille, entre les lignes.
   - id: mistake
     kind: mistake
-    picture: mending
+    picture: boots
     sentences:
       s23: Une erreur courante, c'est de laisser l'eau traverser le casier en emportant l'engrais.
       s24:
@@ -88,7 +94,7 @@ cards:
     picture: depths
     sentences:
       s27: Retenez trois choses.
-      s28: Deux à trois doigts d'eau suffisent au riz.
+      s28: En bas-fond et en irrigué, deux à trois doigts d'eau suffisent.
       s29: Ne le laissez jamais avoir soif à la floraison.
       s30: Videz le casier environ 10 jours avant la récolte.
   - id: task
@@ -104,9 +110,15 @@ quiz:
     card: young
     prompt: Votre riz est repiqué depuis 3 semaines. Quel casier a la bonne hauteur d'eau ?
     options:
-      a: { text: Ce casier., picture: water-high }
-      b: { text: Ce casier., picture: water-thin }
-      c: { text: Ce casier., picture: water-none }
+      a:
+        text: Ce casier.
+        picture: water-high
+      b:
+        text: Ce casier.
+        picture: water-thin
+      c:
+        text: Ce casier.
+        picture: water-none
     answer: b
     explanation: Deux à trois doigts d'eau suffisent pour faire beaucoup de tiges.
   - id: q2
@@ -138,7 +150,7 @@ quiz:
       b: Sous une bonne main d'eau.
       c: Humide, sans l'inonder.
     answer: c
-    explanation: L'eau monte seulement quand les plants ont 3 feuilles.
+    explanation: Sous l'eau, les grains se noient. Attendez que les plants aient 3 feuilles.
   - id: q5
     kind: situation
     card: rainfed

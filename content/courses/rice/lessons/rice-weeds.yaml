@@ -1,19 +1,22 @@
 id: rice-weeds
 title: Désherber à temps
-fields: [lowland, irrigated, upland]
+fields:
+  - lowland
+  - irrigated
+  - upland
 review:
   status: unreviewed
   toConfirm:
     - Weeding dates for short upland varieties.
     - The current herbicide bans, with the Direction de la Protection des Végétaux.
 references:
-  - "Daramola et al. 2020, Challenges of weed management in rice for food security in Africa. https://ouci.dntb.gov.ua/en/works/l1mvookl"
-  - "KALRO Rice Knowledge Bank, weed management. http://www.kalro.org/ricebank/index.php/step-by-step-preparation/growth/14-step-by-step-preparation/growth"
-  - "A Handbook for Weed Control in Rice, rainfed lowland chapter (also gives pesticide advice that must not be copied). https://www.yumpu.com/en/document/view/7327026/a-handbbok-on-weed-control-in-ricepdf/86"
-  - "New Vision (Uganda), Learn about rice sowing. https://www.newvision.co.ug/news/1522643/learn-about-rice-sowing"
-  - "Rodenburg et al., The importance of parasitic weeds in rice in Africa. https://research.utwente.nl/en/publications/the-importance-of-parasitic-weeds-in-rice-in-africa"
-  - "Le Nouveau Reporter, ministry notice on the atrazine and paraquat ban. https://lenouveaureporter.com/le-ministre-bataka-convie-les-citoyens-a-signaler-la-presence-de-latrazine-et-le-paraquat-sur-le-sol-togolais"
-  - "Journal du Togo, ministerial order banning glyphosate. https://journaldutogo.com/?p=31123"
+  - Daramola et al. 2020, Challenges of weed management in rice for food security in Africa. https://ouci.dntb.gov.ua/en/works/l1mvookl
+  - KALRO Rice Knowledge Bank, weed management. http://www.kalro.org/ricebank/index.php/step-by-step-preparation/growth/14-step-by-step-preparation/growth
+  - A Handbook for Weed Control in Rice, rainfed lowland chapter (also gives pesticide advice that must not be copied). https://www.yumpu.com/en/document/view/7327026/a-handbbok-on-weed-control-in-ricepdf/86
+  - New Vision (Uganda), Learn about rice sowing. https://www.newvision.co.ug/news/1522643/learn-about-rice-sowing
+  - Rodenburg et al., The importance of parasitic weeds in rice in Africa. https://research.utwente.nl/en/publications/the-importance-of-parasitic-weeds-in-rice-in-africa
+  - Le Nouveau Reporter, ministry notice on the atrazine and paraquat ban. https://lenouveaureporter.com/le-ministre-bataka-convie-les-citoyens-a-signaler-la-presence-de-latrazine-et-le-paraquat-sur-le-sol-togolais
+  - Journal du Togo, ministerial order banning glyphosate. https://journaldutogo.com/?p=31123
 pictures:
   choked: Des plants de riz minces et pâles, dépassés par de hautes herbes dont les racines, vues en coupe, entourent les leurs.
   lost-bags: Une rizière propre avec 10 sacs, à côté d'une rizière envahie d'herbes avec 5 sacs.
@@ -24,6 +27,8 @@ pictures:
   collar-ears: Une tige ronde, avec une languette et deux oreilles poilues au départ de la feuille.
   collar-smooth: Une tige ronde, toute lisse au départ de la feuille.
   collar-triangle: Une tige lisse, coupée pour montrer ses trois côtés.
+  carry-out: Des herbes arrachées reprennent racine sur la boue, avec une croix, et une cultivatrice les emporte hors du casier dans une bassine, avec une coche.
+  test-square: Dans une rizière propre aux grosses touffes, un carré coté 1 m entre quatre piquets garde ses herbes et un riz maigre.
 cards:
   - id: problem
     kind: problem
@@ -45,6 +50,7 @@ cards:
     sentences:
       s7: Désherbez une première fois 2 à 3 semaines après le repiquage ou le semis direct.
       s8: Recommencez 2 à 3 semaines plus tard.
+      s36: Avec un riz de plateau à cycle court, désherbez au plus tôt.
       s9: Désherbez chaque fois avant de donner l'urée.
       s10: Réservez vos aides tôt, car tout le village désherbe en même temps.
   - id: tools
@@ -69,16 +75,20 @@ cards:
     sentences:
       s19: Sur le plateau, le striga, une herbe à petites fleurs, suce les racines du riz.
       s20: En bas-fond, une herbe à fleurs blanches fait de même.
-      s21: Arrachez-les avant leurs graines, apportez du compost et changez de culture.
-      s22: Le riz sauvage, lui, se déterre avec ses tiges souterraines.
+      s21: Arrachez-les avant qu'elles fassent des graines.
+      s34: La saison suivante, apportez du compost et changez de culture.
+      s22: "Le riz sauvage repousse par ses tiges souterraines : déterrez-les."
   - id: mistake
     kind: mistake
-    picture: choked
+    picture: carry-out
     sentences:
       s23: L'erreur, c'est de laisser les herbes arrachées sur la boue, où elles reprennent racine.
       s24: Sortez-les du casier, et nettoyez aussi les diguettes.
       s25:
-        text: "Attention aux herbicides : le glyphosate, le paraquat et l'atrazine sont interdits au Togo."
+        text: Les herbicides sont des poisons contre les herbes.
+        safety: true
+      s35:
+        text: Plusieurs sont interdits au Togo, comme le glyphosate, le paraquat et l'atrazine.
         safety: true
       s26:
         text: Avant tout produit, voyez votre conseiller et écoutez la leçon sur les pesticides.
@@ -93,7 +103,7 @@ cards:
       s30: Sortez les herbes du champ avant qu'elles fassent des graines.
   - id: task
     kind: task
-    picture: lost-bags
+    picture: test-square
     sentences:
       s31: Au prochain désherbage, laissez un carré d'un grand pas de côté sans le nettoyer.
       s32: Après 2 semaines, comparez ses tiges de riz avec celles d'à côté.
@@ -114,11 +124,17 @@ quiz:
     card: recognise
     prompt: Vous regardez trois tiges de près. Laquelle est du riz ?
     options:
-      a: { text: Cette tige., picture: collar-ears }
-      b: { text: Cette tige., picture: collar-smooth }
-      c: { text: Cette tige., picture: collar-triangle }
+      a:
+        text: Cette tige.
+        picture: collar-ears
+      b:
+        text: Cette tige.
+        picture: collar-smooth
+      c:
+        text: Cette tige.
+        picture: collar-triangle
     answer: a
-    explanation: Le riz porte une petite langue et deux oreilles poilues.
+    explanation: Seul le riz porte ici une petite langue et deux oreilles poilues. Ces herbes sont lisses.
   - id: q3
     kind: situation
     card: timing
@@ -167,7 +183,7 @@ quiz:
     options:
       a: Je les laisse pousser.
       b: Je les arrache toutes à la main.
-      c: Je roule sur les touffes.
+      c: Je donne plus d'urée au riz.
     answer: b
     explanation: La sarcleuse nettoie entre les lignes. La main finit autour du riz.
   - id: q8
