@@ -48,18 +48,13 @@ async function receive(downloads, { signal, onProgress, ...request }) {
 async function fetchFile({ files, downloads }, file, { filesUrl, ...controls }) {
   const path = packPath(partName(file.name));
   const offset = await files.size(path);
-  if (offset < file.size) {
-    await receive(downloads, {
-      url: filesUrl + file.name,
-      path,
-      offset,
-      size: file.size,
-      ...controls,
-    });
-  }
-  if (!(await isWhole(files, path, file))) {
-    await files.remove(path);
-    throw new DamagedFileError(file.name);
+  try {
+    const request = { url: filesUrl + file.name, path, offset, size: file.size, ...controls };
+    if (offset < file.size) await receive(downloads, request);
+    if (!(await isWhole(files, path, file))) throw new DamagedFileError(file.name);
+  } catch (error) {
+    if (error instanceof DamagedFileError) await files.remove(path);
+    throw error;
   }
   await files.move(path, packPath(file.name));
 }
