@@ -6,6 +6,7 @@ import { ValidationError } from 'yup';
 const MAX_BYTES = 2_000_000;
 const HINTS = {
   BLOCK_AS_IMPLICIT_KEY: 'Check the indentation, and put quotes round a text that holds a colon.',
+  MULTILINE_IMPLICIT_KEY: 'This line needs a key, a colon, then an ordinary space.',
   DUPLICATE_KEY: 'This key is already used above.',
 };
 
@@ -52,7 +53,7 @@ export function readYaml(file, schema) {
   if (!isUtf8(bytes)) return refuse(file, 'Save this file with the UTF-8 encoding.');
 
   const lineCounter = new LineCounter();
-  const document = parseDocument(new TextDecoder().decode(bytes), {
+  const document = parseDocument(new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n'), {
     lineCounter,
     prettyErrors: false,
     schema: schema ? 'failsafe' : 'core',

@@ -45,19 +45,18 @@ export async function buildLesson(edition, unit, order) {
   const quiz = await Promise.all(
     unit.data.quiz.map((item, index) => buildQuestion(edition, unit, quizTrack, item, index)),
   );
-  const title = edition.text(unit, 'title');
   const sentences = cards.flatMap((card) => card.sentences);
   const quizLines = quiz.flatMap(({ lines }) => Object.values(lines).flat());
   return {
     id: unit.id,
     moduleId: unit.moduleId ?? null,
     order,
-    title: title.text,
-    ...(title.isDraft && { frenchTitle: title.french }),
+    ...edition.title(unit),
     body: sentences.map((line) => line.text).join(' '),
     fields: unit.data.fields,
     textLanguage: sentences.every((line) => line.isFallback) ? 'fr' : edition.language,
-    isDraft: [...sentences, ...quizLines].some((line) => 'french' in line),
+    isDraft: [...sentences, ...quizLines].some((line) => line.isDraft),
+    isReviewed: unit.data.review.status === 'approved',
     audioPath: track.path,
     duration: track.duration,
     voice: track.voice,

@@ -10,7 +10,7 @@ async function buildModule(edition, course, { id }) {
     id,
     topic: course.topic,
     language: edition.language,
-    title: edition.text(course, `module.${id}`).text,
+    ...edition.title(course, `module.${id}`),
     lessons: await Promise.all(units.map((unit, index) => buildLesson(edition, unit, index + 1))),
   };
 }
@@ -24,15 +24,17 @@ function describeLanguages(edition, course, lessons) {
     textLanguage: lessons.some((lesson) => lesson.textLanguage !== 'fr') ? edition.language : 'fr',
     voiceLanguages: LANGUAGES.filter((language) => spoken.includes(language)),
     isDraft:
-      lessons.some((lesson) => lesson.isDraft || 'frenchTitle' in lesson) ||
+      lessons.some((lesson) => lesson.isDraft) ||
+      course.lessons.some((unit) => edition.text(unit, 'title').isDraft) ||
       listTexts(course).some(({ key }) => edition.text(course, key).isDraft),
   };
 }
 
-const outlineLesson = ({ id, title, cards, duration }) => ({
+const outlineLesson = ({ id, title, frenchTitle, cards, duration }) => ({
   id,
   title,
-  picture: cards[0].picture,
+  frenchTitle,
+  picture: (cards.find((card) => card.kind === 'step') ?? cards[0]).picture,
   duration,
 });
 
@@ -41,12 +43,12 @@ async function buildCourse(edition, course, files) {
   const built = await Promise.all(data.modules.map((item) => buildModule(edition, course, item)));
   const modules = built.filter((item) => item.lessons.length > 0);
   const lessons = modules.flatMap((item) => item.lessons);
-  const title = edition.text(course, 'title').text;
+  const titles = edition.title(course);
   return {
-    entry: { title, topic, ...describeLanguages(edition, course, lessons) },
+    entry: { title: titles.title, topic, ...describeLanguages(edition, course, lessons) },
     content: {
       topic,
-      title,
+      ...titles,
       summary: edition.text(course, 'summary').text,
       picture: await edition.picture(course, data.picture, ['picture']),
       calendar: data.calendar.map(({ id, fromDay, toDay, month, lesson }) => ({
@@ -58,6 +60,7 @@ async function buildCourse(edition, course, files) {
       modules: modules.map((item) => ({
         id: item.id,
         title: item.title,
+        frenchTitle: item.frenchTitle,
         file: files.addJson(item),
         lessons: item.lessons.map(outlineLesson),
       })),

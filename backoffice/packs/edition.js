@@ -2,6 +2,7 @@ import { findTrackFaults, planTracks } from '../narration/tracks.js';
 import { localizeUnit } from '../translations/localize.js';
 import { findTranslationFaults } from '../translations/translationFaults.js';
 import { memoize } from './memoize.js';
+import { typeset } from './typeset.js';
 
 const NO_TRACK = {
   path: null,
@@ -27,12 +28,22 @@ export function createEditions({ contentDir, units }, report) {
       const tracks = planTracks(contentDir, localized);
       const faults = [...findTranslationFaults(localized), ...tracks.flatMap(findTrackFaults)];
       faults.forEach((fault) => report(fault));
-      return { texts: byKey(localized.texts, 'key'), tracks: byKey(tracks, 'id') };
+      const texts = localized.texts.map((item) => ({
+        ...item,
+        text: typeset(item.text),
+        french: typeset(item.french),
+      }));
+      return { texts: byKey(texts, 'key'), tracks: byKey(tracks, 'id') };
     }),
   );
 
   return function openEdition(language, files) {
     const text = (unit, key) => readIn(language)(unit).texts.get(key);
+
+    function title(unit, key = 'title') {
+      const shown = text(unit, key);
+      return { title: shown.text, ...(shown.language !== 'fr' && { frenchTitle: shown.french }) };
+    }
 
     function line(unit, key, track = NO_TRACK) {
       const shown = text(unit, key);
@@ -40,7 +51,8 @@ export function createEditions({ contentDir, units }, report) {
         id: key,
         text: shown.text,
         cue: track.lines[key]?.cue ?? null,
-        ...(shown.isDraft && { french: shown.french }),
+        ...(shown.language !== 'fr' && { french: shown.french }),
+        ...(shown.isDraft && { isDraft: true }),
         ...(shown.language !== language && { isFallback: true }),
         ...(shown.isSafety && { isSafety: true }),
       };
@@ -71,6 +83,6 @@ export function createEditions({ contentDir, units }, report) {
       }
     }
 
-    return { language, text, line, track, picture };
+    return { language, text, title, line, track, picture };
   };
 }

@@ -156,6 +156,7 @@ test('drafts come with their French and its track, and safety lines wait for app
     ...french.lines.s1,
     text: 'ɖe Le riz lève mal.',
     french: 'Le riz lève mal.',
+    isDraft: true,
   });
   assert.deepEqual(lines.s2, { ...french.lines.s2, isFallback: true });
   assert.deepEqual(lines.s4, { ...french.lines.s4, isFallback: true, isSafety: true });
@@ -174,12 +175,40 @@ test('an approved lesson plays its own track, with no draft label', async () => 
   translateSample(workspace, 'ee', 'rice-seed', 'approved', ['s1', 's4']);
   await narrateWithTones({ ...workspace, settings: { NUKU_VOICE_EE: TONE_VOICE } });
   await publish(workspace);
-  const { entry, lesson } = openPack(workspace, 'rice-ee');
+  const { entry, lesson, lines } = openPack(workspace, 'rice-ee');
+  assert.deepEqual([lines.s1.french, lines.s1.isDraft], ['Le riz lève mal.', undefined]);
   assert.deepEqual(
     [lesson.voice.language, lesson.quizVoice.language, lesson.isDraft],
     ['ee', 'fr', false],
   );
   assert.deepEqual(entry.voiceLanguages, ['fr', 'ee']);
+});
+
+test('the outline has French beside each translated title, and the first step as picture', async () => {
+  const workspace = createWorkspace(published);
+  translateSample(workspace, 'kbp', 'course-rice', 'approved');
+  translateSample(workspace, 'kbp', 'rice-seed', 'draft', ['title']);
+  editYaml(workspace.contentDir, SEED_LESSON, (data) => (data.review = { status: 'approved' }));
+  await publish(workspace);
+  const { manifest, lesson } = openPack(workspace, 'rice-kbp');
+  const [first, second] = manifest.content.modules;
+  assert.deepEqual(
+    [manifest.content, first, first.lessons[0], second.lessons[0]].map((item) => item.frenchTitle),
+    ['Le riz', 'Préparer', 'Trier la semence', undefined],
+  );
+  assert.equal(first.lessons[0].picture.alt, 'Un seau.');
+  assert.deepEqual([lesson.isReviewed, french.lesson.isReviewed], [true, false]);
+});
+
+test('a line cannot break inside a number or beside French punctuation', async () => {
+  const workspace = createWorkspace(published);
+  const summary = 'Le « paddy » : 15 000 F en 2026 100 fois ?';
+  editYaml(workspace.contentDir, 'courses/rice/course.yaml', (data) => (data.summary = summary));
+  await publish(workspace);
+  assert.equal(
+    openPack(workspace, 'rice-fr').manifest.content.summary,
+    'Le «\u00A0paddy\u00A0»\u00A0: 15\u202F000 F en 2026 100 fois\u00A0?',
+  );
 });
 
 test('staging adds AAC under the same version, and drops only unused pack files', async () => {
