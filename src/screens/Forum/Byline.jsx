@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import InfoRow from '../../components/InfoRow.jsx';
+import Pill from '../../components/Pill.jsx';
+import Row from '../../components/Row.jsx';
+import { colors } from '../../constants/colors.js';
+import { describeRole } from './forumLabels.js';
+
+const SYNC_PILLS = {
+  queued: { tone: 'warning', icon: 'time' },
+  sent: { icon: 'checkmark-done' },
+  failed: { tone: 'error' },
+};
+
+/** Who wrote a post or topic and, for the member's own, where its sending stands. */
+export default function Byline({ authorName, authorRole, isMine, syncState = isMine && 'sent' }) {
+  const { t } = useTranslation();
+  return (
+    <Row shouldWrap>
+      <InfoRow icon="person" variant="label" color={colors.forestLight}>
+        {authorName}
+      </InfoRow>
+      {authorRole === 'advisor' && <Pill {...describeRole(t, authorRole)} />}
+      {syncState && <Pill {...SYNC_PILLS[syncState]} label={t(`forum.sync.${syncState}`)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,40 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { PHOTO_MAX_BYTES } from '../../../backend/shared/forumLimits.js';
+import { saveChange } from '../persistence/persistenceThunks.js';
+import { PERSONAL_FOLDER } from '../persistence/storedFolders.js';
+
+export const PHOTOS_FOLDER = `${PERSONAL_FOLDER}/forum`;
+
+const TARGET_BYTES = 300000;
+const ENCODINGS = [
+  { side: 1280, quality: 0.6 },
+  { side: 1024, quality: 0.5 },
+  { side: 800, quality: 0.4 },
+];
+
+/** Re-encodes a photo until it is light, out of the cache that Android may clear. Gives its path. */
+export const keepPhoto =
+  (uri) =>
+  async (dispatch, getState, { files, photos }) => {
+    for (const encoding of ENCODINGS) {
+      const path = `${PHOTOS_FOLDER}/${nanoid()}.jpg`;
+      await files.keep(await photos.encode(uri, encoding), path);
+      const limit = encoding === ENCODINGS.at(-1) ? PHOTO_MAX_BYTES : TARGET_BYTES;
+      if ((await files.size(path)) <= limit) return path;
+      await files.remove(path);
+    }
+    throw new Error('The photo is over 2 MB after compression.');
+  };
+
+const photoPaths = ({ forum }) =>
+  [forum.draft, ...forum.outbox].map((item) => item?.photoPath).filter(Boolean);
+
+/** Saves a change to the draft or the outbox, then removes the photos that it left unused. */
+export const saveWithPhotos =
+  (action) =>
+  async (dispatch, getState, { files }) => {
+    const before = photoPaths(getState());
+    await dispatch(saveChange(action));
+    const unused = before.filter((path) => !photoPaths(getState()).includes(path));
+    await Promise.allSettled(unused.map((path) => files.remove(path)));
+  };

@@ -1,0 +1,42 @@
+import { byCreation, findMissing } from '../../domain/forum/cache.js';
+import { troubleOf } from '../../domain/forum/sending.js';
+import { newestFirst, searchCache } from '../../domain/forum/topicList.js';
+import {
+  selectForum,
+  selectMember,
+  threadReceived,
+  topicFoundGone,
+  topicsReceived,
+} from './forumSlice.js';
+
+const idsOf = (records) => records.map(({ id }) => id);
+
+/** `search` is { category, filter, query }. Gives { topics, cursor } and caches the topics. */
+export const fetchTopics =
+  (search, after) =>
+  async (dispatch, getState, { forum }) => {
+    const before = selectForum(getState());
+    const { topics, cursor } = await forum.listTopics({ ...search, cursor: after });
+    const known = after || search.query ? [] : searchCache(before, search);
+    const missingIds = idsOf(findMissing(known, { page: topics, cursor }, newestFirst));
+    if (selectMember(getState())) dispatch(topicsReceived({ topics, missingIds }));
+    return { topics, cursor };
+  };
+
+/** A first page starts the cached thread again, but for the member's own posts beyond it. */
+export const fetchThread =
+  (topicId, after) =>
+  async (dispatch, getState, { forum }) => {
+    const known = after ? [] : (selectForum(getState()).threads[topicId]?.posts ?? []);
+    try {
+      const { topic, posts, cursor } = await forum.getTopic({ topicId, cursor: after });
+      const staleIds = idsOf([
+        ...known.filter(({ isMine }) => !isMine),
+        ...findMissing(known, { page: posts, cursor }, byCreation),
+      ]);
+      if (selectMember(getState())) dispatch(threadReceived({ topic, posts, cursor, staleIds }));
+    } catch (error) {
+      if (troubleOf(error) !== 'gone') throw error;
+      dispatch(topicFoundGone(topicId));
+    }
+  };
