@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import CardList from '../../components/CardList.jsx';
+import EmptyState from '../../components/EmptyState.jsx';
+import Notice from '../../components/Notice.jsx';
+import { CONTENT_ICONS } from '../../constants/contentIcons.js';
+import { space } from '../../constants/layout.js';
+import { showForm } from './formRoutes.js';
+
+/**
+ * A table's cards under `children`, with its add button or its "Add first" state. `records` may be
+ * empty while `isEmpty` is false, when a filter hides them all.
+ */
+export default function RecordList({
+  table,
+  parentId,
+  records,
+  isEmpty = records.length === 0,
+  renderRecord,
+  onAdd,
+  children,
+  ...props
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function add() {
+    const id = showForm(navigation, { table, parentId });
+    onAdd?.(id);
+  }
+
+  const nothing = isEmpty ? (
+    <EmptyState
+      icon={CONTENT_ICONS[table]}
+      title={t(`farm.${table}.emptyTitle`)}
+      message={t(`farm.${table}.emptyMessage`)}
+      action={{ icon: 'add', label: t(`farm.${table}.addFirst`), onPress: add }}
+    />
+  ) : (
+    <Notice icon="search" message={t('farm.noMatch')} />
+  );
+
+  return (
+    <CardList
+      data={records}
+      renderItem={({ item }) => renderRecord(item)}
+      ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
+      ListEmptyComponent={nothing}
+      add={isEmpty ? undefined : { label: t(`farm.${table}.add`), onPress: add }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.md } });

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.jsx';
+import Notice from '../../components/Notice.jsx';
+import { useBackup } from '../../hooks/useBackup.js';
+
+export default function ExportButtons() {
+  const { t } = useTranslation();
+  const { exportBackup, shareBackup } = useBackup();
+  const [notice, setNotice] = useState(null);
+
+  // Sharing gives no name: the phone does not tell whether the file was sent.
+  const run = (send) => async () => {
+    setNotice(null);
+    try {
+      const name = await send();
+      if (name) setNotice({ tone: 'success', title: t('backup.saved'), message: name });
+    } catch {
+      setNotice({ tone: 'error', message: t('backup.failed') });
+    }
+  };
+
+  return (
+    <>
+      <Button icon="folder" label={t('backup.save')} onPress={run(exportBackup)} />
+      <Button
+        variant="secondary"
+        icon="share-social"
+        label={t('backup.share')}
+        onPress={run(shareBackup)}
+      />
+      {notice && <Notice {...notice} />}
+    </>
+  );
+}
