@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { describePack } from '../../domain/packs/packs.js';
-import { indexById } from '../../utils/lists.js';
+import { indexById, sumBy } from '../../utils/lists.js';
 
 export const selectInstalledPacks = (state) => state.packs.installed;
 export const selectTransfers = (state) => state.packs.transfers;
@@ -25,3 +25,11 @@ export const selectPacks = createSelector(
 );
 
 export const selectPack = (state, id) => selectPacks(state).find((pack) => pack.id === id);
+
+/** How far the downloads of courses and games have come together, or null if there are none. */
+export function selectTransferPercent(state) {
+  const transfers = selectTransfers(state).filter(({ entry }) => entry.kind !== 'media');
+  if (transfers.length === 0) return null;
+  const received = sumBy(transfers, ({ id }) => selectReceivedBytes(state, id));
+  return Math.floor((100 * received) / sumBy(transfers, ({ entry }) => entry.sizeBytes));
+}
