@@ -78,12 +78,10 @@ export default defineConfig([
   globalIgnores(['**/.cache', '**/.expo', 'dist', 'android', 'ios', 'assets/builtin']),
   expo,
   {
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      // These parse every dependency; the bundler and the tests find the same faults sooner.
-      'import/namespace': 'off',
-      'import/no-named-as-default': 'off',
-      'import/no-named-as-default-member': 'off',
+      'import/named': 'error',
     },
   },
   {

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button.jsx';
 import ContinueCard from '../../components/ContinueCard.jsx';
+import RescueNotice from '../../components/RescueNotice.jsx';
 import Screen from '../../components/Screen.jsx';
+import { useAutomaticCopy } from '../../hooks/useAutomaticCopy.js';
 import { useNextStep } from '../../hooks/useNextStep.js';
 import { selectCourses } from '../../store/lessons/courseSelectors.js';
 import DownloadSummary from './DownloadSummary.jsx';
@@ -14,9 +16,11 @@ export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const courses = useSelector(selectCourses);
   const nextStep = useNextStep();
+  const { hasRescue } = useAutomaticCopy();
   const open = (route) => navigation.navigate(route);
   return (
     <Screen isDense banner={<HomeBanner onOpen={open} />}>
+      {hasRescue && <RescueNotice onOpen={() => open('Rescue')} />}
       {nextStep && <ContinueCard {...nextStep} />}
       <DownloadSummary hasCourses={courses.length > 0} onPress={() => open('PackList')} />
       <HomeTiles onOpen={open} />

@@ -7,6 +7,8 @@ export const settingsSlice = createSlice({
     hasFinishedWelcome: false,
     speechRate: 1,
     forumUserId: null,
+    hasForumQueue: false,
+    databaseId: null,
     lastSyncAt: null,
   },
   reducers: {

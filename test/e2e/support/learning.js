@@ -34,8 +34,7 @@ export async function turnToQuiz(phone, lesson) {
   await phone.tap(phone.t('player.nextCard'));
 }
 
-export const optionButton = (phone, option) =>
-  phone.page.getByRole('radio', { name: option.picture?.alt ?? option.text, exact: true });
+export const optionButton = (phone, option) => shown(phone, `option-${option.id}`);
 
 export async function confirmAnswer(phone, question, isRight) {
   await expect(shown(phone, 'prompt')).toContainText(question.lines.prompt.text);

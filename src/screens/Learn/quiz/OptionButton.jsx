@@ -29,7 +29,7 @@ export default function OptionButton({ option, place, isChosen, isSpoken, verdic
       role="radio"
       aria-checked={isChosen}
       aria-label={verdict ? `${t(`quiz.${verdict}Option`)} : ${name}` : name}
-      testID={isSpoken ? 'spoken-option' : undefined}
+      testID={`option-${option.id}`}
       style={[
         styles.option,
         isChosen && { borderColor: mark.color },
@@ -39,7 +39,7 @@ export default function OptionButton({ option, place, isChosen, isSpoken, verdic
       {...props}
     >
       <Icon size={32} {...mark} />
-      <View style={styles.body}>
+      <View testID={isSpoken ? 'spoken-option' : undefined} style={styles.body}>
         {option.picture ? (
           <LessonPicture picture={option.picture} style={styles.picture} />
         ) : (
