@@ -3,7 +3,7 @@ source: Every amount is an estimate, rounded so that it can be added up on paper
 title: Le cahier de comptes
 summary: Recette ou dépense ? Triez, calculez, et découvrez si la ferme gagne de l’argent.
 notice: Les prix sont des exemples. Ce ne sont pas les prix du marché.
-picture: { name: games/accounting, alt: Un cahier de comptes et de l’argent. }
+picture: { name: games/accounting, alt: Une femme note ses comptes dans un cahier. }
 
 passPercent: 70
 victory:

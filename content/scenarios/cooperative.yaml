@@ -25,7 +25,7 @@ verdicts:
   loss: Les cotisations ont coûté plus que les avantages reçus. La coopérative paie quand on achète et vend avec elle.
 advice: Une coopérative mal gérée peut échouer. Avant d’entrer, demandez à voir ses comptes et qui sont ses acheteurs.
 
-years:
+seasons:
   - id: meeting
     areaHa: 1
     story: Votre famille vous confie un champ. Vous le cultivez d’abord sans l’aide de personne.

@@ -73,14 +73,14 @@ weathers:
   - id: good
     title: De très bonnes pluies
     story: La pluie tombe au bon moment. Tout le monde récolte beaucoup, alors les prix baissent un peu.
-    picture: { name: games/weather-good, alt: Un champ bien vert après de bonnes pluies. }
+    picture: { name: games/weather-good, alt: Une femme lève les bras devant un beau champ mûr. }
     priceFactor: 0.9
     gainReason: Les pluies sont tombées au bon moment, et votre champ a donné plus que prévu.
     lossReason: La récolte est belle partout, alors les acheteurs ont payé moins cher.
   - id: normal
     title: Une saison normale
     story: Ni trop d’eau, ni trop peu. La récolte dépend de votre travail.
-    picture: { name: games/weather-normal, alt: Un champ sous le soleil et quelques nuages. }
+    picture: { name: games/weather-normal, alt: Un homme sarcle un champ bien vert. }
     priceFactor: 1
     gainReason: Le temps a été normal, et cette culture en a bien profité.
     lossReason: Le temps a été normal, mais cette culture demande mieux.
@@ -115,7 +115,7 @@ weathers:
   - id: pests
     title: Une attaque de chenilles
     story: Le temps chaud fait sortir les chenilles. Elles passent de champ en champ.
-    picture: { name: games/weather-pests, alt: Des ravageurs qui mangent les feuilles d’un champ. }
+    picture: { name: games/weather-pests, alt: Des chenilles et des oiseaux attaquent un champ. }
     priceFactor: 1.05
     gainReason: Les chenilles ont épargné votre culture, et vous l’avez vendue un peu plus cher.
     lossReason: Les chenilles ont mangé une partie de la récolte.

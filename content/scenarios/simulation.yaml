@@ -5,7 +5,7 @@ source: >-
 title: Ma première ferme
 summary: Choisissez, semez, récoltez. Faites grandir votre caisse, saison après saison.
 notice: Les prix et les récoltes sont des exemples. Ce ne sont pas les prix du marché.
-picture: { name: games/simulation, alt: Une ferme et ses champs. }
+picture: { name: games/simulation, alt: Une femme travaille à la houe près d’un mouton. }
 
 seasons: 8
 startingCash: 300000

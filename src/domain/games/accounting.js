@@ -1,7 +1,7 @@
 import { sumBy } from '../../utils/lists.js';
 import { createRandom, shuffle } from '../../utils/random.js';
 import { findById } from './season.js';
-import { isFlag, isText, isWhole, orNull, shape, tableOf } from './shapes.js';
+import { isFlag, isText, isWhole, listOf, orNull, shape, tableOf } from '../../utils/shapes.js';
 import { buildStatement } from './statement.js';
 
 /** An attempt's questions: each transaction to sort, shuffled, then each line of the statement. */
@@ -38,6 +38,11 @@ export const bestPercent = ({ results }, exercise) => findById(results, exercise
 
 export const isPassed = (scenario, state, exercise) =>
   bestPercent(state, exercise) >= scenario.passPercent;
+
+export const countPassed = (scenario, state) => ({
+  passed: scenario.exercises.filter((exercise) => isPassed(scenario, state, exercise)).length,
+  total: scenario.exercises.length,
+});
 
 function recordResult(scenario, state) {
   const { exercise, isComplete, percent } = readAttempt(scenario, state);

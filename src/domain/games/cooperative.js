@@ -9,7 +9,16 @@ import {
   movePhase,
   noteWeather,
 } from './season.js';
-import { isFlag, isNumber, isText, isWhole, listOf, oneOf, orNull, shape } from './shapes.js';
+import {
+  isFlag,
+  isNumber,
+  isText,
+  isWhole,
+  listOf,
+  oneOf,
+  orNull,
+  shape,
+} from '../../utils/shapes.js';
 
 export const OUTGOING_LINES = [...COST_LINES, 'share', 'dues', 'commission'];
 const LINES = ['sales', ...OUTGOING_LINES];
@@ -18,19 +27,28 @@ const byLine = (lines, valueOf) => Object.fromEntries(lines.map((line) => [line,
 
 export const netOf = (account) => account.sales - sumBy(OUTGOING_LINES, (line) => account[line]);
 
-/** Both accounts, added up over the years that have been played both ways. */
+/** Both accounts, added up over the seasons that have been played both ways. */
 export function totalAccounts({ history }) {
-  const years = history.filter(({ member }) => member);
+  const seasons = history.filter(({ member }) => member);
   return {
-    alone: byLine(LINES, (line) => sumBy(years, ({ alone }) => alone[line])),
-    member: byLine(LINES, (line) => sumBy(years, ({ member }) => member.account[line])),
+    alone: byLine(LINES, (line) => sumBy(seasons, ({ alone }) => alone[line])),
+    member: byLine(LINES, (line) => sumBy(seasons, ({ member }) => member.account[line])),
   };
 }
 
+export const gainOf = ({ alone, member }) => netOf(member) - netOf(alone);
+
+/** A star for each season in which the player kept all the benefits of membership. */
+export function judgeMembership({ verdicts }, state) {
+  const stars = state.history.filter(({ member }) => member?.isWise).length;
+  const praise = stars === state.seasons ? verdicts.gain : verdicts.mixed;
+  return { stars, verdict: gainOf(totalAccounts(state)) < 0 ? verdicts.loss : praise };
+}
+
 function growAlone(scenario, state, crop) {
-  const year = state.history.length;
-  const { areaHa } = yearAt(scenario, year);
-  const { weather } = drawSky(scenario, state.seed, year);
+  const season = state.history.length;
+  const { areaHa } = seasonAt(scenario, season);
+  const { weather } = drawSky(scenario, state.seed, season);
   const weatherFactor = crop.weatherFactors[weather.id];
   const yieldKg = harvestKg(crop, areaHa, weatherFactor, 1);
   const pricePerKg = Math.round(crop.pricePerKg * weather.priceFactor);
@@ -48,7 +66,7 @@ function growAlone(scenario, state, crop) {
 }
 
 /** Starts from the lone farmer's account, so the field, weather and harvest cannot differ. */
-export function accountAsMember(terms, alone, { hasBonus, hasSaving }, isFirstYear) {
+export function accountAsMember(terms, alone, { hasBonus, hasSaving }, isFirstSeason) {
   const sales = addPercent(alone.sales, hasBonus ? terms.priceBonusPercent : 0);
   return {
     ...alone,
@@ -56,14 +74,14 @@ export function accountAsMember(terms, alone, { hasBonus, hasSaving }, isFirstYe
       addPercent(alone[line], -terms.savingPercent),
     ),
     sales,
-    share: isFirstYear ? terms.share : 0,
+    share: isFirstSeason ? terms.share : 0,
     dues: terms.dues,
     commission: hasBonus ? Math.round((sales * terms.commissionPercent) / 100) : 0,
   };
 }
 
-/** A game keeps its length, so after an update that removes years the stories come round again. */
-export const yearAt = ({ years }, index) => years[index % years.length];
+/** A game keeps its length, so after an update that removes seasons the stories come round again. */
+export const seasonAt = ({ seasons }, index) => seasons[index % seasons.length];
 
 const isAccount = shape(byLine(LINES, () => isWhole));
 
@@ -93,7 +111,7 @@ function isState(state) {
 }
 
 export const cooperative = {
-  start: ({ years }, seed) => ({ seed, phase: 'plan', seasons: years.length, history: [] }),
+  start: ({ seasons }, seed) => ({ seed, phase: 'plan', seasons: seasons.length, history: [] }),
   isState,
   score: (state) => Math.max(0, netOf(totalAccounts(state).member)),
   isScoreEarned: (state) => state.phase === 'over',
@@ -115,7 +133,7 @@ export const cooperative = {
       if (state.phase !== 'member') return state;
       const earlier = state.history.slice(0, -1);
       const last = state.history.at(-1);
-      const choice = findById(yearAt(scenario, earlier.length).choices, choiceId);
+      const choice = findById(seasonAt(scenario, earlier.length).choices, choiceId);
       if (!choice) return state;
       const member = {
         account: accountAsMember(scenario.terms, last.alone, choice, earlier.length === 0),

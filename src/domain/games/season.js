@@ -1,11 +1,11 @@
 // What the simulation and the cooperative game share: one season's sky and harvest.
 import { sumBy } from '../../utils/lists.js';
 import { createRandom } from '../../utils/random.js';
-import { isText, shape } from './shapes.js';
+import { isText, shape } from '../../utils/shapes.js';
 
 export const WEATHER_FACTOR = { min: 0.5, max: 1.2 };
 export const COST_LINES = ['seed', 'fertiliser', 'tillage', 'labour', 'other'];
-export const CROP_ICONS = ['maize', 'rice', 'pod', 'bean', 'tomato'];
+export const CROP_ICONS = ['maize', 'rice', 'pod', 'bean', 'tomato', 'cocoa', 'leaf'];
 export const FORECAST_ICONS = ['sunny', 'partly-sunny', 'rainy', 'thunderstorm'];
 
 export const findById = (items, id) => items.find((item) => item.id === id);
@@ -29,6 +29,8 @@ export function isRisky({ riskyBelow }, crop, forecast) {
   const chances = Object.entries(forecast.weatherChances);
   return sumBy(chances, ([id, chance]) => crop.weatherFactors[id] * chance) / 100 < riskyBelow;
 }
+
+export const costPerHa = (crop) => sumBy(COST_LINES, (line) => crop.costsPerHa[line]);
 
 export const harvestKg = (crop, areaHa, weatherFactor, inputFactor) =>
   Math.round(crop.yieldKgPerHa * areaHa * weatherFactor * inputFactor);

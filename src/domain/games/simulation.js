@@ -1,4 +1,4 @@
-import { isFlag, isNumber, isText, isWhole, listOf, oneOf, shape } from './shapes.js';
+import { isFlag, isNumber, isText, isWhole, listOf, oneOf, shape } from '../../utils/shapes.js';
 import { isWeatherNote, movePhase } from './season.js';
 import { growSeason } from './simulationHarvest.js';
 import { cashOf, listPlans } from './simulationPlan.js';

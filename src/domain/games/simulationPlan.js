@@ -1,8 +1,16 @@
 // What the player knows and may choose before sowing. A plan is { crop, areaHa, inputs }.
-import { sumBy } from '../../utils/lists.js';
-import { addPercent, COST_LINES, drawSky, findById, harvestKg, roll } from './season.js';
+import { addPercent, costPerHa, drawSky, findById, harvestKg, roll } from './season.js';
 
-export const cashOf = (state) => state.history.at(-1)?.balance ?? state.startingCash;
+export const listBalances = (state) => [
+  state.startingCash,
+  ...state.history.map(({ balance }) => balance),
+];
+
+/** While the weather is shown, the field has been paid for and nothing is sold yet. */
+export function cashOf(state) {
+  const balances = listBalances(state);
+  return state.phase === 'weather' ? balances.at(-2) - state.history.at(-1).cost : balances.at(-1);
+}
 
 export function readOutlook(scenario, { seed, history }) {
   const season = history.length;
@@ -10,8 +18,9 @@ export function readOutlook(scenario, { seed, history }) {
   return { forecast: drawSky(scenario, seed, season).forecast, news };
 }
 
-export const announcedPrice = (crop, news) =>
-  addPercent(crop.pricePerKg, news.crop === crop.id ? news.pricePercent : 0);
+export const newsPercent = (crop, news) => (news.crop === crop.id ? news.pricePercent : 0);
+
+export const announcedPrice = (crop, news) => addPercent(crop.pricePerKg, newsPercent(crop, news));
 
 /** How last season's crop changes this one's costs, in percent. */
 export function rotationPercent({ crops, rotation }, state, crop) {
@@ -20,8 +29,7 @@ export function rotationPercent({ crops, rotation }, state, crop) {
   return previous?.isLegume && !crop.isLegume ? rotation.afterLegumeCostPercent : 0;
 }
 
-export const plainCost = ({ crop, areaHa, inputs }) =>
-  sumBy(COST_LINES, (line) => crop.costsPerHa[line]) * areaHa * inputs.costFactor;
+export const plainCost = ({ crop, areaHa, inputs }) => costPerHa(crop) * areaHa * inputs.costFactor;
 
 export const planCost = (scenario, state, plan) =>
   addPercent(plainCost(plan), rotationPercent(scenario, state, plan.crop));

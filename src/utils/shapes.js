@@ -1,4 +1,4 @@
-// Checks of a saved game's shape. They run on every turn, where Yup would cost more than the turn.
+// Checks of stored data's shape, for places where Yup would cost more than the work itself.
 
 export const isText = (value) => typeof value === 'string';
 export const isFlag = (value) => typeof value === 'boolean';
