@@ -12,7 +12,7 @@ export default function CycleCard({ cycle, today, children, ...props }) {
   const { crop, status, sowingDate, expectedHarvestDate, yieldKg } = cycleOn(cycle, today);
   const { icon, label } = cropWord(t, crop);
   return (
-    <Card icon={icon} title={label} pill={word(t, status)} {...props}>
+    <Card testID="farm-cycle" icon={icon} title={label} pill={word(t, status)} {...props}>
       <InfoRow icon="calendar">{t('farm.cycles.sowing', { day: formatDay(sowingDate) })}</InfoRow>
       {expectedHarvestDate && (
         <InfoRow icon="time">

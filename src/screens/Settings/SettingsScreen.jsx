@@ -64,6 +64,7 @@ export default function SettingsScreen({ navigation }) {
       <StorageCard />
       {renderRow('About', 'information-circle')}
       <Button
+        testID="settings-Erase"
         variant="quiet"
         icon="trash-outline"
         label={t('settings.erase')}
