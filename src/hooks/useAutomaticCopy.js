@@ -2,27 +2,34 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
-import { findRescue, keepCopies } from '../store/backup/automaticCopy.js';
+import { findRescue } from '../store/backup/copyFiles.js';
+import { scheduleCopies } from '../store/backup/copySchedule.js';
+import { useServices } from './useServices.js';
 
 const onLeaving = (listener) =>
   AppState.addEventListener('change', (state) => state === 'background' && listener());
 
+// Loaded on first use, to keep the farm's rules out of start-up.
+const writeCopy = async (store) =>
+  store.dispatch((await import('../store/backup/automaticCopy.js')).writeCopy());
+
 /** Starts the automatic copy, and finds the one left behind if the database has vanished. */
 export function useAutomaticCopy() {
-  const { dispatch, subscribe } = useStore();
+  const store = useStore();
+  const { shouldKeepCopy } = useServices().backupFiles;
   const [hasRescue, setHasRescue] = useState(false);
 
   useEffect(() => {
-    dispatch(keepCopies({ subscribe, onLeaving }));
-  }, [dispatch, subscribe]);
+    if (shouldKeepCopy) scheduleCopies(store, { copy: () => writeCopy(store), onLeaving });
+  }, [shouldKeepCopy, store]);
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(findRescue()).then(
+      store.dispatch(findRescue()).then(
         (path) => setHasRescue(Boolean(path)),
         () => setHasRescue(false),
       );
-    }, [dispatch]),
+    }, [store]),
   );
   return { hasRescue };
 }
