@@ -28,8 +28,11 @@ export const percent = (min = 0) => decimal(min, 100, '%').integer();
 
 export const hectares = () => decimal(0.05, 100, 'ha');
 
-/** A text that players read. */
-export const words = () => text().max(200);
+const keepPunctuation = (value) =>
+  typeof value === 'string' ? value.replace(/ (?=[?!:;»])|(?<=«) /g, '\u00a0') : value;
+
+/** A text that players read. Its French punctuation never wraps onto a line of its own. */
+export const words = () => text().transform(keepPunctuation).max(200);
 
 export const picture = () => group({ name: text(), alt: words() });
 

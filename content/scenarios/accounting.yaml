@@ -1,7 +1,7 @@
 # The accounting game. Exercises are in order of difficulty. See docs/games.md.
 source: Every amount is an estimate, rounded so that it can be added up on paper.
 title: Le cahier de comptes
-summary: Recette ou dépense ? Triez, calculez, et découvrez si la ferme gagne de l’argent.
+summary: Recette ou dépense ? Trouvez ce que la ferme gagne.
 notice: Les prix sont des exemples. Ce ne sont pas les prix du marché.
 picture: { name: games/accounting, alt: Une femme note ses comptes dans un cahier. }
 

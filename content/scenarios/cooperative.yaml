@@ -3,7 +3,7 @@ source: >-
   All terms are estimates: no measured price bonus or input discount was found for Togo.
   Fertiliser is not cheaper, because the subsidised bag has one fixed price (Agritorch 2023).
 title: Seul ou ensemble ?
-summary: Jouez la même saison deux fois, seul puis en coopérative. Comparez ce qui vous reste.
+summary: Jouez la même saison seul, puis en coopérative.
 notice: Les prix et les avantages sont des exemples. Chaque coopérative a ses propres règles.
 picture: { name: games/cooperative, alt: Des producteurs réunis avec leurs sacs de récolte. }
 
@@ -21,7 +21,7 @@ aloneStory: Seul, vous achetez au détail et vous acceptez le prix du commerçan
 duties: Un membre va aux réunions, livre un grain propre et attend son paiement.
 verdicts:
   gain: En groupe, on achète moins cher et on vend mieux. Cela a payé bien plus que les cotisations.
-  mixed: La coopérative vous a rapporté de l’argent. En suivant toutes ses règles, vous auriez gagné plus.
+  mixed: En suivant toutes les règles du groupe, vous auriez gagné plus.
   loss: Les cotisations ont coûté plus que les avantages reçus. La coopérative paie quand on achète et vend avec elle.
 advice: Une coopérative mal gérée peut échouer. Avant d’entrer, demandez à voir ses comptes et qui sont ses acheteurs.
 

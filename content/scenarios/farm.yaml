@@ -39,7 +39,7 @@ crops:
     yieldKgPerHa: 1400
     pricePerKg: 220
     costsPerHa: { seed: 37500, fertiliser: 18000, tillage: 35000, labour: 112500, other: 25000 }
-    weatherFactors: { good: 1.15, normal: 1, dry-spell: 0.8, drought: 0.65, flood: 0.75, storm: 0.9, pests: 0.85 }
+    weatherFactors: { good: 1.15, normal: 1, dry-spell: 0.9, drought: 0.65, flood: 0.75, storm: 0.9, pests: 0.85 }
     source: >-
       Price is the 2025 floor (Westaf Daily) and seed is 750 a kg (Nzaranews 2023). Yield, 1 bag,
       75 days and the rest are estimates.

@@ -3,7 +3,7 @@ source: >-
   Every figure here is an estimate. The living cost, the rotation effects, the news and the ranks
   are chosen for play.
 title: Ma première ferme
-summary: Choisissez, semez, récoltez. Faites grandir votre caisse, saison après saison.
+summary: Semez, récoltez et faites grandir votre caisse.
 notice: Les prix et les récoltes sont des exemples. Ce ne sont pas les prix du marché.
 picture: { name: games/simulation, alt: Une femme travaille à la houe près d’un mouton. }
 

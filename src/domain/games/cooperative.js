@@ -8,6 +8,7 @@ import {
   isWeatherNote,
   movePhase,
   noteWeather,
+  toWhole,
 } from './season.js';
 import {
   isFlag,
@@ -51,8 +52,8 @@ function growAlone(scenario, state, crop) {
   const { weather } = drawSky(scenario, state.seed, season);
   const weatherFactor = crop.weatherFactors[weather.id];
   const yieldKg = harvestKg(crop, areaHa, weatherFactor, 1);
-  const pricePerKg = Math.round(crop.pricePerKg * weather.priceFactor);
-  const costs = byLine(OUTGOING_LINES, (line) => Math.round((crop.costsPerHa[line] ?? 0) * areaHa));
+  const pricePerKg = toWhole(crop.pricePerKg * weather.priceFactor);
+  const costs = byLine(OUTGOING_LINES, (line) => toWhole((crop.costsPerHa[line] ?? 0) * areaHa));
   return {
     cropName: crop.name,
     areaHa,
@@ -76,7 +77,7 @@ export function accountAsMember(terms, alone, { hasBonus, hasSaving }, isFirstSe
     sales,
     share: isFirstSeason ? terms.share : 0,
     dues: terms.dues,
-    commission: hasBonus ? Math.round((sales * terms.commissionPercent) / 100) : 0,
+    commission: hasBonus ? toWhole((sales * terms.commissionPercent) / 100) : 0,
   };
 }
 

@@ -8,6 +8,9 @@ export const COST_LINES = ['seed', 'fertiliser', 'tillage', 'labour', 'other'];
 export const CROP_ICONS = ['maize', 'rice', 'pod', 'bean', 'tomato', 'cocoa', 'leaf'];
 export const FORECAST_ICONS = ['sunny', 'partly-sunny', 'rainy', 'thunderstorm'];
 
+/** Rounds as on paper: 170 × 1.15 is 195.5, which floating point holds as 195.4999…. */
+export const toWhole = (value) => Math.round(value + 1e-6);
+
 export const findById = (items, id) => items.find((item) => item.id === id);
 
 /** Depends on the game's seed and the season alone, so no reload or choice can change it. */
@@ -33,9 +36,9 @@ export function isRisky({ riskyBelow }, crop, forecast) {
 export const costPerHa = (crop) => sumBy(COST_LINES, (line) => crop.costsPerHa[line]);
 
 export const harvestKg = (crop, areaHa, weatherFactor, inputFactor) =>
-  Math.round(crop.yieldKgPerHa * areaHa * weatherFactor * inputFactor);
+  toWhole(crop.yieldKgPerHa * areaHa * weatherFactor * inputFactor);
 
-export const addPercent = (amount, percent) => Math.round((amount * (100 + percent)) / 100);
+export const addPercent = (amount, percent) => toWhole((amount * (100 + percent)) / 100);
 
 /** A save keeps a weather's words, so it still reads once an update has removed that weather. */
 export const noteWeather = ({ id, title, story }) => ({ id, title, story });

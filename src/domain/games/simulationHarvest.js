@@ -1,4 +1,4 @@
-import { drawSky, harvestKg, isRisky, noteWeather, roll } from './season.js';
+import { drawSky, harvestKg, isRisky, noteWeather, roll, toWhole } from './season.js';
 import {
   announcedPrice,
   cashOf,
@@ -13,7 +13,7 @@ function listCauses(scenario, plan, { weather, news, bestInputs, isGlut, figures
   const { reasons } = scenario;
   const { crop } = plan;
   const price = announcedPrice(crop, news);
-  const fairRevenue = figures.yieldKg * Math.round(price * weather.priceFactor);
+  const fairRevenue = figures.yieldKg * toWhole(price * weather.priceFactor);
   const margin = (inputs) =>
     expectedKg({ ...plan, inputs }) * price - plainCost({ ...plan, inputs });
   const cause = (francs, loss, gain) => ({ francs, reason: francs < 0 ? loss : gain });
@@ -21,7 +21,7 @@ function listCauses(scenario, plan, { weather, news, bestInputs, isGlut, figures
     cause(fairRevenue - expectedKg(plan) * price, weather.lossReason, weather.gainReason),
     cause(isGlut ? figures.revenue - fairRevenue : 0, crop.glut?.reason),
     cause(margin(plan.inputs) - margin(bestInputs), reasons.fewInputs),
-    cause(Math.round(plainCost(plan)) - figures.cost, reasons.sameCrop, reasons.afterLegume),
+    cause(toWhole(plainCost(plan)) - figures.cost, reasons.sameCrop, reasons.afterLegume),
     cause(figures.yieldKg * (price - crop.pricePerKg), reasons.lowPrice, reasons.highPrice),
   ].filter(({ francs, reason }) => Math.abs(francs) > 1 && reason);
 }
@@ -48,7 +48,7 @@ export function growSeason(scenario, state, plan) {
   const yieldKg = harvestKg(crop, areaHa, weatherFactor, inputs.yieldFactor);
   const pricePerKg = isGlut
     ? crop.glut.pricePerKg
-    : Math.round(announcedPrice(crop, news) * weather.priceFactor);
+    : toWhole(announcedPrice(crop, news) * weather.priceFactor);
   const figures = {
     baseKg: harvestKg(crop, areaHa, 1, 1),
     weatherFactor,

@@ -4,12 +4,14 @@ import InfoRow from '../../components/InfoRow.jsx';
 import Row from '../../components/Row.jsx';
 import { colors } from '../../constants/colors.js';
 import { space } from '../../constants/layout.js';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 
 /** A line of a sum. A total is bold, under a rule. */
 export default function LedgerRow({ icon, label, value, color = colors.text, isTotal, ...props }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Row accessible shouldWrap style={[styles.row, isTotal && styles.total]} {...props}>
-      <View style={styles.label}>
+      <View style={isTextLarge ? styles.wrappingLabel : styles.label}>
         {' '}
         <InfoRow icon={icon} color={color} variant={isTotal ? 'label' : 'body'}>
           {label}
@@ -25,6 +27,7 @@ export default function LedgerRow({ icon, label, value, color = colors.text, isT
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
   total: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.outline },
-  label: { maxWidth: '100%' },
+  label: { flex: 1 },
+  wrappingLabel: { maxWidth: '100%' },
   value: { marginLeft: 'auto' },
 });

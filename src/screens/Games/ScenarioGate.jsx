@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.jsx';
 import Loading from '../../components/Loading.jsx';
@@ -10,6 +11,7 @@ import PackOffer from './PackOffer.jsx';
 function ScenarioReader({ download, children }) {
   const { t } = useTranslation();
   const { value, isLoading, retry } = useScenarios(download.pack.content.scenarios);
+  const [shortfall, setShortfall] = useState(null);
   if (value) return children(value);
   if (isLoading) return <Loading />;
   if (download.pack.transferState) return <PackOffer download={download} />;
@@ -18,11 +20,11 @@ function ScenarioReader({ download, children }) {
       <EmptyState
         icon="construct-outline"
         title={t('games.packDamagedTitle')}
-        message={t('games.packDamaged')}
+        message={t(shortfall ? 'packs.failure.space' : 'games.packDamaged')}
         action={{
           icon: 'refresh',
           label: t('common.retry'),
-          onPress: () => download.onRepair().then(retry),
+          onPress: () => download.onRepair().then(setShortfall).then(retry),
         }}
       />
     </Screen>

@@ -1,11 +1,7 @@
-import { StyleSheet } from 'react-native';
 import Picture from '../../components/Picture.jsx';
 import { useFileSource } from '../../hooks/useFileSource.js';
 
-export default function ScenarioPicture({ picture, isCover }) {
+export default function ScenarioPicture({ picture, style }) {
   const source = useFileSource(picture?.path);
-  if (!picture) return null;
-  return <Picture source={source} alt={picture.alt} style={isCover && styles.cover} />;
+  return picture ? <Picture source={source} alt={picture.alt} style={style} /> : null;
 }
-
-const styles = StyleSheet.create({ cover: { aspectRatio: 16 / 9 } });

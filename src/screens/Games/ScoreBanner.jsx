@@ -26,7 +26,7 @@ export default function ScoreBanner({ game, state, title, stars, maxStars }) {
         value={formatScore(t, game, score)}
         style={styles.score}
       >
-        <BestScore game={game} score={score} />
+        <BestScore game={game} score={stars > 0 ? score : undefined} />
       </Figure>
     </View>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import TurnBanner from '../TurnBanner.jsx';
 import TurnPage from '../TurnPage.jsx';
+import LeaveButton from './LeaveButton.jsx';
 import SortQuestion from './SortQuestion.jsx';
 import Statement from './Statement.jsx';
 import SumQuestion from './SumQuestion.jsx';
@@ -42,6 +43,7 @@ export default function QuestionView({ scenario, state, play, attempt }) {
           <Statement exercise={exercise} answers={state.attempt.answers} />
         </>
       )}
+      {!answer && <LeaveButton onLeave={() => play({ type: 'leave' })} />}
     </TurnPage>
   );
 }

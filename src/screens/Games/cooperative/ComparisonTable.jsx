@@ -75,7 +75,7 @@ export default function ComparisonTable({ alone, member }) {
 
 const styles = StyleSheet.create({
   row: { rowGap: 0, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
-  pair: { width: '62%', gap: 0, marginLeft: 'auto' },
+  pair: { width: '62%', gap: space.xs, marginLeft: 'auto' },
   widePair: { width: '100%' },
   cell: { flex: 1, textAlign: 'right', borderRadius: space.xs },
 });

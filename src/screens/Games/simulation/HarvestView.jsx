@@ -22,11 +22,15 @@ const times = (factor) => `× ${formatNumber(factor)}`;
 export default function HarvestView({ scenario, state, play, banner }) {
   const { t } = useTranslation();
   const season = state.history.at(-1);
+  const net = season.revenue - season.cost;
   const canGoOn = hasNextSeason(scenario, state);
   const goal = canGoOn && nextRank(scenario, state);
   return (
     <TurnPage banner={banner} action={describeNextStep(t, canGoOn, play)}>
-      <Figure {...describeNet(t, season.revenue - season.cost)}>
+      <Figure
+        {...describeNet(t, net)}
+        label={t(net < 0 ? 'games.simulation.loss' : 'games.simulation.profit')}
+      >
         <AppText testID="reason" isCentered>
           {season.reason}
         </AppText>

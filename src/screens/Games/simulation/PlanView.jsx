@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.jsx';
 import Notice from '../../../components/Notice.jsx';
 import { isRisky } from '../../../domain/games/season.js';
+import { nextRank } from '../../../domain/games/simulation.js';
 import {
   announcedPrice,
   listPlans,
@@ -10,6 +11,7 @@ import {
   readOutlook,
   rotationPercent,
 } from '../../../domain/games/simulationPlan.js';
+import { formatFrancs } from '../../../utils/formatNumbers.js';
 import CropCard from '../CropCard.jsx';
 import { describeTrend, signedPercent } from '../figures.js';
 import TurnPage from '../TurnPage.jsx';
@@ -39,9 +41,18 @@ export default function PlanView(props) {
   if (chosen) return <SowingView crop={chosen} onChangeCrop={() => setChosen(null)} {...props} />;
 
   const { forecast, news } = readOutlook(scenario, state);
+  const goal = state.history.length === 0 && nextRank(scenario, state);
   const plans = listPlans(scenario, state);
   return (
     <TurnPage banner={banner}>
+      {goal && (
+        <Notice
+          tone="warning"
+          icon="star"
+          title={t('games.simulation.goal', { amount: formatFrancs(goal.fromCash) })}
+          message={t('games.simulation.livingNote', { amount: formatFrancs(scenario.livingCost) })}
+        />
+      )}
       <Notice icon={forecast.icon} title={forecast.text} />
       <Notice icon="storefront" message={news.text} />
       <AppText role="heading" variant="title">

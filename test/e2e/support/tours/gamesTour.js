@@ -34,6 +34,10 @@ async function tourCooperative(phone, player, visit) {
 
 async function tourAccounting(phone, player, visit) {
   await player.tap('start-1');
+  await player.tap('level-1');
+  await player.tap('leave');
+  await visit('leave');
+  await phone.tap(phone.t('common.discard'));
   for (const [at, exercise] of [...SCENARIOS.accounting.exercises.entries()].reverse()) {
     await expect(player.find('level-1')).toBeVisible();
     await visit('levels');
