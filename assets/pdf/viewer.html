@@ -52,7 +52,7 @@
     const script = document.createElement('script');
     script.type = 'module';
     // An inline module fires no load event.
-    script.textContent = `${code}\n;dispatchEvent(new Event('${id}'));`;
+    script.textContent = `${code}\n;window.dispatchEvent(new window.Event('${id}'));`;
     await new Promise((resolve) => {
       window.addEventListener(id, resolve);
       document.head.append(script);
