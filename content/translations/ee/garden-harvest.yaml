@@ -80,7 +80,7 @@ s18:
   status: draft
 s19:
   fr: Gardez les oignons sans blessure sur une étagère bien aérée.
-  text: Dzra sabala siwo ŋu abi mele o la ɖo ɖe agba si dzi ya ƒona nyuie la dzi.
+  text: Da sabala siwo ŋu abi mele o la ɖe agba si dzi ya ƒona nyuie la dzi.
   status: draft
 s37:
   fr: Vendez vite les oignons blessés ou à gros cou, car ils pourrissent.
@@ -176,7 +176,7 @@ q2.prompt:
   status: draft
 q2.a:
   fr: Je cueille et je lave bien.
-  text: Magbe wo, eye maklɔ wo nyuie.
+  text: Maxa wo, eye maklɔ wo nyuie.
   status: draft
 q2.b:
   fr: Je lui demande de revenir après l'attente.
@@ -184,7 +184,7 @@ q2.b:
   status: draft
 q2.c:
   fr: Je cueille seulement les fruits mûrs.
-  text: Magbe tsetse siwo ɖi la ko.
+  text: Maxa tsetse siwo ɖi la ko.
   status: draft
 q2.explanation:
   fr: Cueillis trop tôt, les légumes portent encore du poison.

@@ -136,7 +136,7 @@ s26:
   status: draft
 s27:
   fr: Si vous devez cueillir plus tôt, n'utilisez pas ce produit.
-  text: Ne ele be nàgbe wo do ŋgɔ la, mègazã atike sia o.
+  text: Ne ele be nàxa nu hafi ŋkekeawo nade la, mègazã atike sia o.
   status: draft
 s28:
   fr: Attention au gboma, à l'adémè et au gombo, que l'on cueille souvent.
@@ -256,7 +256,7 @@ q4.explanation:
   status: draft
 q5.prompt:
   fr: Vous cueillez demain. L'étiquette du produit demande plusieurs jours d'attente. Que faites-vous ?
-  text: Àgbe nu etsɔ. Atikea ƒe nuŋutigbalẽ bia be woalala ŋkeke geɖe. Nu ka nàwɔ?
+  text: Àxa nu etsɔ. Atikea ƒe nuŋutigbalẽ bia be woalala ŋkeke geɖe. Nu ka nàwɔ?
   status: draft
 q5.a:
   fr: Je renonce à ce produit.
