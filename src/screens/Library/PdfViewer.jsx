@@ -39,5 +39,5 @@ export default function PdfViewer({ pack, onShare, onTrouble }) {
 
 const styles = StyleSheet.create({
   titleBar: { paddingLeft: space.lg, paddingRight: space.xs, backgroundColor: colors.card },
-  sheet: { flex: 1, backgroundColor: colors.line },
+  sheet: { flex: 1, paddingVertical: 2, backgroundColor: colors.line },
 });
