@@ -1,4 +1,4 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { usage } from '../config/database.js';
 import { HOURLY_CALLS } from '../config/settings.js';
@@ -7,7 +7,7 @@ const HOUR_MS = 60 * 60 * 1000;
 
 /** Counts the call before reading the count, so calls made at once cannot slip past the limit. */
 export async function limitRate(uid, call) {
-  const hour = Math.floor(Date.now() / HOUR_MS);
+  const hour = Math.floor(Timestamp.now().toMillis() / HOUR_MS);
   const counter = usage.doc(`${uid}_${hour}`);
   await counter.set(
     { [call]: FieldValue.increment(1), expiresAt: new Date((hour + 2) * HOUR_MS) },

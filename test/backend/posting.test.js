@@ -1,6 +1,7 @@
 import { aPhoto, anImage, aTopic, clearDatabase, newMember, times } from './support/forum.js';
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { Timestamp } from 'firebase-admin/firestore';
 import { members, photoParts, usage } from '../../backend/config/database.js';
 import { HOURLY_CALLS } from '../../backend/config/settings.js';
 import { findPhoto } from '../../backend/models/photos.js';
@@ -159,16 +160,14 @@ for (const name of Object.keys(functions)) {
   test(`${name} is allowed up to its hourly limit, for each account`, async (t) => {
     const { id } = await member.ask();
     const data = { ...aTopic(), topicId: id, postId: id };
-    const realNow = Date.now;
-    const hour = Math.ceil(realNow() / HOUR_MS);
-    let shift = hour * HOUR_MS - realNow();
-    t.mock.method(Date, 'now', () => realNow() + shift);
+    let hour = Math.ceil(Date.now() / HOUR_MS);
+    t.mock.method(Timestamp, 'now', () => Timestamp.fromMillis(hour * HOUR_MS));
 
     await usage.doc(`${member.id}_${hour}`).set({ [name]: HOURLY_CALLS[name] - 1 });
     await member.call(name, data);
     await assert.rejects(member.call(name, data), { code: 'resource-exhausted' });
     await (await newMember()).call(name, data);
-    shift += HOUR_MS;
+    hour += 1;
     await member.call(name, data);
   });
 }
