@@ -18,10 +18,7 @@ export function useTopicList({ category, filter, query }) {
     dispatch(sendQueued());
   }, [dispatch]);
 
-  const topics = useMemo(() => {
-    const fetched = pages.length ? pages.flatMap((page) => page.topics) : undefined;
-    return listTopics(forum, search, fetched);
-  }, [forum, pages, search]);
+  const topics = useMemo(() => listTopics(forum, search, pages), [forum, pages, search]);
   return { ...request, topics, cursor: pages.at(-1)?.cursor };
 }
 

@@ -2,7 +2,20 @@ import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
 import { newMember, times } from '../backend/support/forum.js';
 import { expect, test } from './support/fixtures.js';
-import { attachPhoto, card, choose, field, refuse, reply, search, signIn, takePicture, tapInDialog, uniqueWord, writeTopic } from './support/forum.js';
+import {
+  attachPhoto,
+  card,
+  choose,
+  field,
+  refuse,
+  reply,
+  search,
+  signIn,
+  takePicture,
+  tapInDialog,
+  uniqueWord,
+  writeTopic,
+} from './support/forum.js';
 
 async function enter(phone, name = 'Producteur test') {
   await phone.start();
@@ -33,7 +46,10 @@ function watchRequests(phone, pattern) {
   return urls;
 }
 
-test('check 8: a producer asks with a photo, an advisor answers, and an offline reply is sent', async ({ phone, newPhone }) => {
+test('check 8: a producer asks with a photo, an advisor answers, and an offline reply is sent', async ({
+  phone,
+  newPhone,
+}) => {
   const word = uniqueWord();
   const advisor = await newPhone();
   await enter(advisor, 'Agent test');
@@ -82,7 +98,9 @@ test('check 8: a producer asks with a photo, an advisor answers, and an offline 
   await expect(card(phone, 'post')).toHaveText([/Que faire/, /Vérifiez/]);
 });
 
-test('retry: lost answers and quick reconnections leave one reply and one topic', async ({ phone }) => {
+test('retry: lost answers and quick reconnections leave one reply and one topic', async ({
+  phone,
+}) => {
   const { word, neighbour, id } = await openNeighboursTopic(phone);
   await phone.setOffline(true);
   await reply(phone, 'Une seule fois.');
@@ -114,7 +132,9 @@ test('retry: lost answers and quick reconnections leave one reply and one topic'
   await expect(card(phone, 'post', 'Une seule fois.')).toContainText('Envoyé');
 });
 
-test('offline after a kill, topics are readable, and the queue and a report go out from Home', async ({ phone }) => {
+test('offline after a kill, topics are readable, and the queue and a report go out from Home', async ({
+  phone,
+}) => {
   const { word, neighbour, id } = await openNeighboursTopic(phone, (author, topicId) =>
     author.reply(topicId, { body: 'Arnaque' }),
   );
@@ -158,7 +178,9 @@ test('after three failures a reply is marked failed, and can be corrected', asyn
   await expect(card(phone, 'post')).toHaveText([/Que faire/, /Envoyé.*Sans faute/]);
 });
 
-test('a topic outlasts a kill while the camera is open, and a refused one can be corrected', async ({ phone }) => {
+test('a topic outlasts a kill while the camera is open, and a refused one can be corrected', async ({
+  phone,
+}) => {
   const word = uniqueWord();
   await enter(phone);
   await writeTopic(phone, { title: `Brouillon ${word}`, body: 'Un long texte.' });
@@ -181,7 +203,9 @@ test('a topic outlasts a kill while the camera is open, and a refused one can be
   await expect(phone.text('Vous avez commencé un sujet.')).toHaveCount(0);
 });
 
-test('long topics and lists come a page at a time, and filters narrow the list', async ({ phone }) => {
+test('long topics and lists come a page at a time, and filters narrow the list', async ({
+  phone,
+}) => {
   const { word, neighbour } = await openNeighboursTopic(phone, async (author, topicId) => {
     for (let at = 1; at <= 34; at += 1) await author.reply(topicId, { body: `Avis ${at}.` });
   });
@@ -199,7 +223,9 @@ test('long topics and lists come a page at a time, and filters narrow the list',
   await expect(card(phone, 'topic', 'Récent').first()).toBeVisible();
   const secondPage = phone.page.waitForResponse(/listTopics/);
   await phone.button('Voir la suite').press('Enter');
-  expect((await (await secondPage).json()).result.topics).toMatchObject([{ title: `Ancien ${other}` }]);
+  expect((await (await secondPage).json()).result.topics).toMatchObject([
+    { title: `Ancien ${other}` },
+  ]);
   await expect(phone.button('Voir la suite')).toHaveCount(0);
 
   async function filterBy(key) {
@@ -215,7 +241,9 @@ test('long topics and lists come a page at a time, and filters narrow the list',
   await expect(phone.text('Aucun sujet')).toBeVisible();
 });
 
-test('sign-in says why it failed, launch loads no Firebase, and sign-out forgets the account', async ({ phone }) => {
+test('sign-in says why it failed, launch loads no Firebase, and sign-out forgets the account', async ({
+  phone,
+}) => {
   await phone.start();
   await phone.tap('Forum');
   await phone.tap('Se connecter');

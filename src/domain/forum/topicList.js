@@ -1,4 +1,5 @@
 import { hasEveryTerm, indexWords, queryTerms } from '../../../backend/shared/topicSearch.js';
+import { indexById } from '../../utils/lists.js';
 import { byCreation, mergeById } from './cache.js';
 
 export const newestFirst = (a, b) => byCreation(b, a);
@@ -18,20 +19,20 @@ export function searchCache({ topics, threads }, search) {
   );
 }
 
-/**
- * The server's topics, brought up to date with what was read or written since they came. Without
- * them (`fetched` is undefined), those of the cache.
- */
-export function listTopics({ topics, threads, reportedIds }, search, fetched) {
-  const cached = searchCache({ topics, threads }, search);
-  const isJustSent = (topic) => topic.isMine && topic.createdAt > (fetched[0]?.createdAt ?? '');
-  const listed = fetched
-    ? mergeById(
-        fetched.map((topic) => topics[topic.id] ?? topic),
-        cached.filter(isJustSent),
-      )
-    : cached;
-  return listed
-    .filter((topic) => fitsFilters(topic, search) && !reportedIds.includes(topic.id))
+/** The server's pages, with what the phone has learnt or sent since it asked for them. */
+function updatePages(cache, search, pages) {
+  const fetched = pages
+    .flatMap((page) => page.topics)
+    .map((topic) => cache.topics[topic.id] ?? topic);
+  const isJustSent = ({ isMine, seen, createdAt }) =>
+    isMine && seen > pages[0].askedAt && createdAt > (pages[0].topics[0]?.createdAt ?? '');
+  const topics = indexById(Object.values(cache.topics).filter(isJustSent));
+  return mergeById(fetched, searchCache({ ...cache, topics }, search));
+}
+
+/** The topics to show: the server's, or the cache's until a page has come. */
+export function listTopics(forum, search, pages = []) {
+  return (pages.length ? updatePages(forum, search, pages) : searchCache(forum, search))
+    .filter((topic) => fitsFilters(topic, search) && !forum.reportedIds.includes(topic.id))
     .sort(newestFirst);
 }

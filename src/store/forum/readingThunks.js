@@ -11,16 +11,18 @@ import {
 
 const idsOf = (records) => records.map(({ id }) => id);
 
-/** `search` is { category, filter, query }. Gives { topics, cursor } and caches the topics. */
+/** `search` is { category, filter, query }. Gives a page, and caches its topics. */
 export const fetchTopics =
   (search, after) =>
   async (dispatch, getState, { forum }) => {
     const before = selectForum(getState());
     const { topics, cursor } = await forum.listTopics({ ...search, cursor: after });
-    const known = after || search.query ? [] : searchCache(before, search);
+    // A topic can be missing from a search, or from Unanswered, without having been hidden.
+    const showsHiding = !after && !search.query && search.filter !== 'unanswered';
+    const known = showsHiding ? searchCache(before, search) : [];
     const missingIds = idsOf(findMissing(known, { page: topics, cursor }, newestFirst));
     if (selectMember(getState())) dispatch(topicsReceived({ topics, missingIds }));
-    return { topics, cursor };
+    return { topics, cursor, askedAt: before.visits };
   };
 
 /** A first page starts the cached thread again, but for the member's own posts beyond it. */

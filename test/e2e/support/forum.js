@@ -13,7 +13,10 @@ export const choose = (phone, key) =>
   phone.page.getByRole('radio', { name: phone.t(key), exact: true }).click();
 
 export const tapInDialog = (phone, key) =>
-  phone.page.getByRole('dialog').getByRole('button', { name: phone.t(key), exact: true }).click();
+  phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: phone.t(key), exact: true })
+    .click();
 
 /** `kind` is topic, post or unsent. */
 export const card = (phone, kind, hasText) =>
@@ -45,7 +48,12 @@ export async function reply(phone, text) {
 /** A grainy picture of several megabytes with a GPS tag, as a camera makes. */
 export const takePicture = () =>
   sharp({
-    create: { width: 600, height: 450, channels: 3, noise: { type: 'gaussian', mean: 120, sigma: 40 } },
+    create: {
+      width: 600,
+      height: 450,
+      channels: 3,
+      noise: { type: 'gaussian', mean: 120, sigma: 40 },
+    },
   })
     .resize(2400)
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '6/1 8/1 0/1' } })

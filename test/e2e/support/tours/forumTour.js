@@ -1,6 +1,19 @@
 import { expect } from '@playwright/test';
 import { aPhoto, newMember } from '../../../backend/support/forum.js';
-import { attachPhoto, card, choose, field, refuse, reply, search, signIn, takePicture, tapInDialog, uniqueWord, writeTopic } from '../forum.js';
+import {
+  attachPhoto,
+  card,
+  choose,
+  field,
+  refuse,
+  reply,
+  search,
+  signIn,
+  takePicture,
+  tapInDialog,
+  uniqueWord,
+  writeTopic,
+} from '../forum.js';
 
 async function seedThread(title) {
   const asker = await newMember({ name: 'Producteur test' });
