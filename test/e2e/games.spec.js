@@ -85,6 +85,7 @@ test('slot 2 keeps its season, balance and weather through a kill', async ({ pho
   expect(await player.read('turn')).toBe(cash);
 
   await player.tap('crop-rice');
+  await player.tap('inputs-low');
   await phone.tap('Semer');
   const weather = await player.find('weather').innerText();
   await killAndContinue();
@@ -206,7 +207,6 @@ test('a damaged save says so, and its slot can be used again', async ({ phone })
   await phone.open();
   await player.openSlots('simulation');
   await expect(player.find('slot-1')).toContainText('Cette partie est abîmée');
-  await phone.shoot('games-damaged-save');
   await phone.tap('Recommencer : Partie 1');
   await phone.tap('Effacer et rejouer');
   await expect(player.find('turn')).toContainText('Saison 1 sur 8');
@@ -225,7 +225,6 @@ test('a lost scenario file gives a message, and Retry fetches it again', async (
   await phone.open();
   await phone.tap('Jeux');
   await expect(phone.text('Les jeux ne s’ouvrent pas')).toBeVisible();
-  await phone.shoot('games-damaged-pack');
   await phone.tap('Réessayer');
   await expect(phone.button(SCENARIOS.simulation.title)).toBeVisible();
 });

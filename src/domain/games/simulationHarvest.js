@@ -15,7 +15,8 @@ function listCauses(scenario, plan, { weather, news, bestInputs, isGlut, figures
   const price = announcedPrice(crop, news);
   const fairRevenue = figures.yieldKg * toWhole(price * weather.priceFactor);
   const margin = (inputs) =>
-    expectedKg({ ...plan, inputs }) * price - plainCost({ ...plan, inputs });
+    expectedKg({ ...plan, inputs }) * figures.weatherFactor * figures.pricePerKg -
+    plainCost({ ...plan, inputs });
   const cause = (francs, loss, gain) => ({ francs, reason: francs < 0 ? loss : gain });
   return [
     cause(fairRevenue - expectedKg(plan) * price, weather.lossReason, weather.gainReason),

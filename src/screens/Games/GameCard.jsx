@@ -16,7 +16,7 @@ export default function GameCard({ game, scenario, onPress }) {
     <Card
       testID={`game-${game}`}
       aria-label={title}
-      icon={ICONS[game]}
+      icon={!isTextLarge && ICONS[game]}
       title={title}
       onPress={onPress}
     >

@@ -83,7 +83,6 @@ export default function SlotCard({ game, slot, scenario, onOpen }) {
       <Row shouldWrap>
         {state && (
           <Button
-            testID={`open-${slot}`}
             icon="play"
             onPress={onOpen}
             {...labelled(state.phase === 'over' ? 'games.seeScore' : 'common.continue')}
@@ -101,7 +100,7 @@ export default function SlotCard({ game, slot, scenario, onOpen }) {
         isOpen={isAsking}
         title={t('games.slots.overwriteTitle', { slot })}
         message={t('games.slots.overwriteMessage')}
-        confirm={{ icon: 'refresh', label: t('games.slots.overwrite') }}
+        confirm={{ testID: 'overwrite', icon: 'refresh', label: t('games.slots.overwrite') }}
         onConfirm={() => start().then(onOpen)}
         onClose={() => setIsAsking(false)}
       />

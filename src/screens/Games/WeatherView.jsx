@@ -27,8 +27,8 @@ export default function WeatherView({ scenario, state, play, banner }) {
       <AppText testID="weather" role="heading" variant="title">
         {season.weather.title}
       </AppText>
-      <AppText>{season.weather.story}</AppText>
       <Figure label={t('games.season.effect')} {...effect} />
+      <AppText>{season.weather.story}</AppText>
     </TurnPage>
   );
 }

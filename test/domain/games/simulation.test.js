@@ -66,6 +66,9 @@ test('the reason names what weighed most', () => {
   expect(reason(withPrice(15), MAIZE)).toBe(reasons.highPrice);
   expect(reason(withPrice(-15), MAIZE)).toBe(reasons.lowPrice);
   expect(reason(calm('storm'), MAIZE)).toBe(findById(weathers, 'storm').lossReason);
+  expect(reason(calm('drought'), { ...MAIZE, inputsId: 'low' })).toBe(
+    findById(weathers, 'drought').lossReason,
+  );
   expect(reason(calm('good'), MAIZE)).toBe(findById(weathers, 'good').gainReason);
   expect(reason(calm('good', { crops: [{ ...crops[0], glut }] }), MAIZE)).toBe(glut.reason);
 });

@@ -39,6 +39,8 @@ export function createPlayer(phone) {
     /** Sows the smallest and cheapest field of the first crop on offer. */
     async playFarmSeason(onPage) {
       await chooseCrop(onPage);
+      await onPage?.('options');
+      await tap('inputs-low');
       await onPage?.('sowing');
       await tap('sow');
       await pass(find('weather'), 'weather', onPage);

@@ -15,7 +15,6 @@ import {
   cashOf,
   expectedKg,
   listAreas,
-  listPlans,
   planCost,
   readOutlook,
   sowing,
@@ -28,12 +27,10 @@ import OptionCard from '../OptionCard.jsx';
 
 export default function SowingView({ scenario, state, play, banner, crop, onChangeCrop }) {
   const { t } = useTranslation();
-  const [plan, setPlan] = useState(() =>
-    listPlans(scenario, state).find((each) => each.crop === crop),
-  );
+  const [plan, setPlan] = useState({ crop, areaHa: scenario.areasHa[0], inputs: null });
   const change = (fields) => setPlan({ ...plan, ...fields });
   const cash = cashOf(state);
-  const left = cash - planCost(scenario, state, plan);
+  const left = plan.inputs ? cash - planCost(scenario, state, plan) : cash;
   const price = announcedPrice(crop, readOutlook(scenario, state).news);
 
   function renderInputs(inputs) {
@@ -63,20 +60,24 @@ export default function SowingView({ scenario, state, play, banner, crop, onChan
 
   const footer = (
     <>
-      <LedgerRow
-        testID="left"
-        aria-live="polite"
-        icon={left < 0 ? 'alert-circle' : 'wallet'}
-        color={left < 0 ? colors.errorDark : colors.text}
-        label={t(left < 0 ? 'games.simulation.lacking' : 'games.simulation.left')}
-        value={formatFrancs(Math.abs(left))}
-      />
+      {plan.inputs ? (
+        <LedgerRow
+          testID="left"
+          aria-live="polite"
+          icon={left < 0 ? 'alert-circle' : 'wallet'}
+          color={left < 0 ? colors.errorDark : colors.text}
+          label={t(left < 0 ? 'games.simulation.lacking' : 'games.simulation.left')}
+          value={formatFrancs(Math.abs(left))}
+        />
+      ) : (
+        <InfoRow icon="arrow-up">{t('games.simulation.chooseInputs')}</InfoRow>
+      )}
       <Button
         testID="sow"
         isLarge
         icon="leaf"
         label={t('games.simulation.sow')}
-        isDisabled={left < 0}
+        isDisabled={!plan.inputs || left < 0}
         onPress={() => play(sowing(plan))}
       />
     </>

@@ -6,6 +6,7 @@ async function tourSimulation(phone, player, visit) {
   await visit('slots-empty');
   await player.tap('start-1');
   await player.tap('crop-maize');
+  await player.tap('inputs-full');
   await phone.page.getByRole('radiogroup').first().getByRole('radio').last().click();
   await visit('too-dear');
   await phone.page.getByRole('radio').first().click();
@@ -16,13 +17,14 @@ async function tourSimulation(phone, player, visit) {
   await visit('not-saved');
   await phone.setFaults({ isStorageFull: false });
   await phone.tap(phone.t('common.close'));
+  await player.tap('sow');
+  await expect(player.find('weather')).toBeVisible();
 
   await phone.back();
   await visit('slots');
   await player.tap('restart-1');
   await visit('overwrite');
-  await phone.tap(phone.t('common.cancel'));
-  await player.tap('open-1');
+  await player.tap('overwrite');
   await player.playFarmToEnd(visit);
 }
 
