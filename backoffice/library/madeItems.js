@@ -11,7 +11,7 @@ import { planSheet } from './planSheet.js';
 import { planVideo } from './planVideo.js';
 
 /** Raise one after changing how that type is drawn, and its items become stale. */
-const DESIGN_VERSIONS = { pdf: 1, video: 1 };
+const DESIGN_VERSIONS = { pdf: 2, video: 1 };
 
 export const madeLockFile = (contentDir) => libraryPath(contentDir, 'made.lock.json');
 

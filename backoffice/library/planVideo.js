@@ -37,7 +37,7 @@ export function planVideo(lesson, { lines, audioSha256 }) {
 
   const cards = listCards(lesson);
   const title = { key: 'title', text: typeset(lesson.title), isTitle: true };
-  const cover = cards.find(({ kind }) => kind === 'step') ?? cards[0];
+  const cover = cards.find((card) => card.kind === 'step' && !hasSafety(card)) ?? cards[0];
   const opening = toShot(title, cover.picture, MARGIN.title);
   // One second is left for the encoder, which pads the sound.
   const room = (SECONDS.max - 1) * FRAME_RATE - opening.frames;

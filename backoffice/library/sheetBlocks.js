@@ -24,7 +24,7 @@ const columnLeft = (column) => MARGIN + column * (TILE_WIDTH + GUTTER);
 
 function tileRow(pen, tiles, size) {
   // The tag overlaps the picture's upper edge, where drawings leave a margin.
-  const pictureTop = TAG_HEIGHT - 6;
+  const pictureTop = TAG_HEIGHT - 2;
   const textTop = pictureTop + PICTURE_HEIGHT + 4;
   const heights = tiles.map(({ sentences }) => pen.heightOf(sentences, TILE_WIDTH, size));
   return {
