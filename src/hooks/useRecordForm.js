@@ -35,7 +35,6 @@ export function useRecordForm({ table, id, parentId }, onInvalid) {
   async function submit() {
     const { problems } = readForm(form, values);
     const invalid = fields.find(({ name }) => problems[name]);
-    formik.setStatus(undefined);
     try {
       await formik.submitForm();
       if (invalid) onInvalid(invalid.name);
@@ -62,6 +61,7 @@ export function useRecordForm({ table, id, parentId }, onInvalid) {
     values,
     problems: formik.submitCount > 0 ? formik.errors : {},
     failure: formik.status,
+    forgetFailure: () => formik.setStatus(undefined),
     discardDialog: guard.dialog,
     change,
     submit,

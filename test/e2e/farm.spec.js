@@ -244,7 +244,8 @@ test('a failed save keeps the form, and a double tap saves once', async ({ phone
   await farmer.begin('transactions');
   await phone.setFaults({ isStorageFull: true });
   await farmer.submit({ kind: 'income', amountFcfa: '2500' });
-  await expect(phone.text('Rien n’a été enregistré')).toBeVisible();
+  await expect(farmer.dialog()).toContainText('Rien n’a été enregistré');
+  await phone.tap('Fermer');
   await expect(farmer.field('amountFcfa').getByRole('textbox')).toHaveValue('2500');
 
   await phone.setFaults({ isStorageFull: false });
@@ -345,14 +346,14 @@ test('a file that cannot be restored is refused with its cause, and nothing chan
 test('the automatic copy is offered when the database has vanished', async ({ phone, farmer }) => {
   await sellFirstEwe(farmer);
   await farmer.loseDatabase();
-  await farmer.open('finances');
   await phone.tap('Voir la copie');
   await phone.tap('Reprendre la copie');
   await phone.tap('Tout remplacer');
   await phone.tap('Aller à l’accueil');
+  await expect(phone.button('Ma ferme')).toBeVisible();
+  await expect(phone.button('Voir la copie')).toHaveCount(0);
   await farmer.open('finances');
   await expect(farmer.total('income')).toHaveText('+60 000 F');
-  await expect(phone.button('Voir la copie')).toHaveCount(0);
 });
 
 test('long lists draw only the rows near the screen, and Settings counts their space', async ({

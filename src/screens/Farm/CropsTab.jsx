@@ -15,7 +15,7 @@ import { cropWord, word } from './words.js';
 
 const CYCLES_SHOWN = 4;
 
-export default function CropsTab({ notice }) {
+export default function CropsTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -42,9 +42,5 @@ export default function CropsTab({ notice }) {
     </Card>
   );
 
-  return (
-    <RecordList table="plots" records={records} renderRecord={renderPlot}>
-      {notice}
-    </RecordList>
-  );
+  return <RecordList table="plots" records={records} renderRecord={renderPlot} />;
 }

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Icon from '../../components/Icon.jsx';
-import RescueNotice from '../../components/RescueNotice.jsx';
 import Row from '../../components/Row.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import { colors } from '../../constants/colors.js';
 import { space } from '../../constants/layout.js';
-import { useAutomaticCopy } from '../../hooks/useAutomaticCopy.js';
 import CropsTab from './CropsTab.jsx';
 import FinancesTab from './FinancesTab.jsx';
 import SheepTab from './SheepTab.jsx';
@@ -19,10 +17,9 @@ const TABS = [
   { name: 'finances', icon: 'cash', Content: FinancesTab },
 ];
 
-export default function FarmScreen({ navigation }) {
+export default function FarmScreen() {
   const { t } = useTranslation();
   const [current, setCurrent] = useState(TABS[0]);
-  const { hasRescue } = useAutomaticCopy();
   return (
     <>
       <Row shouldWrap role="tablist" style={styles.tabs}>
@@ -40,9 +37,7 @@ export default function FarmScreen({ navigation }) {
           </Touchable>
         ))}
       </Row>
-      <current.Content
-        notice={hasRescue && <RescueNotice onOpen={() => navigation.navigate('Rescue')} />}
-      />
+      <current.Content />
     </>
   );
 }

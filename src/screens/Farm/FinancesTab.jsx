@@ -4,7 +4,7 @@ import LedgerSummary from './LedgerSummary.jsx';
 import RecordList from './RecordList.jsx';
 import TransactionCard from './TransactionCard.jsx';
 
-export default function FinancesTab({ notice }) {
+export default function FinancesTab() {
   const ledger = useLedger();
   return (
     <RecordList
@@ -19,7 +19,6 @@ export default function FinancesTab({ notice }) {
       initialNumToRender={2}
       maxToRenderPerBatch={4}
     >
-      {notice}
       {!ledger.isEmpty && (
         <>
           <LedgerFilter

@@ -28,7 +28,7 @@ export default function LedgerSummary({ income, expense, net, upcoming, bars }) 
         </InfoRow>
         <Money
           testID="total-net"
-          isLarge
+          variant="display"
           kind={net < 0 ? 'expense' : 'income'}
           amount={Math.abs(net)}
         />

@@ -10,17 +10,15 @@ import { colors } from '../../constants/colors.js';
 import { space } from '../../constants/layout.js';
 import { typeScale } from '../../constants/typography.js';
 import ChartFrame, { CHART_WIDTH } from './ChartFrame.jsx';
-import Money, { MONEY_INKS } from './Money.jsx';
+import Money, { MONEY_INKS, signFrancs } from './Money.jsx';
 import { nameMonth } from './words.js';
 
 const TOP = 16;
-const BARS_HEIGHT = 84;
-const HEIGHT = 120;
-const LEFT = 16;
+const BARS_HEIGHT = 72;
+const HEIGHT = 124;
 const LETTERING = {
   fontFamily: typeScale.tag.fontFamily,
   fontSize: typeScale.tag.fontSize,
-  textAnchor: 'middle',
 };
 
 /** Income rises from the axis and expenses hang from it, on one scale. */
@@ -30,8 +28,8 @@ function layOut(bars) {
   );
   const scale = BARS_HEIGHT / (highest + deepest);
   const axis = TOP + highest * scale;
-  const slot = (CHART_WIDTH - LEFT) / bars.length;
-  const middleOf = (at) => LEFT + slot * (at + 0.5);
+  const slot = CHART_WIDTH / bars.length;
+  const middleOf = (at) => slot * (at + 0.5);
   const trace = (kind, direction) =>
     bars
       .map(
@@ -41,6 +39,8 @@ function layOut(bars) {
       .join('');
   return {
     axis,
+    highest,
+    deepest,
     middleOf,
     width: Math.min(28, slot * 0.7),
     up: trace('income', -1),
@@ -51,23 +51,35 @@ function layOut(bars) {
 export default function MonthChart({ bars }) {
   const { t } = useTranslation();
   const [isListed, setIsListed] = useState(false);
-  const { axis, middleOf, width, up, down } = layOut(bars);
+  const { axis, highest, deepest, middleOf, width, up, down } = layOut(bars);
   const range = { first: nameMonth(t, bars[0].month), last: nameMonth(t, bars.at(-1).month) };
 
   return (
     <View testID="month-chart">
       <ChartFrame label={t('farm.ledger.chart', range)} height={HEIGHT}>
+        <Path d={`M0 ${TOP}H${CHART_WIDTH}m0 ${BARS_HEIGHT}H0`} stroke={colors.line} />
         <Path d={up} stroke={colors.success} strokeWidth={width} />
         <Path d={down} stroke={colors.error} strokeWidth={width} />
         <Line x1={0} x2={CHART_WIDTH} y1={axis} y2={axis} stroke={colors.forest} />
-        <Text x={LEFT / 2} y={axis - 4} fill={MONEY_INKS.income} {...LETTERING}>
-          +
-        </Text>
-        <Text x={LEFT / 2} y={axis + 14} fill={MONEY_INKS.expense} {...LETTERING}>
-          −
-        </Text>
+        {highest > 0 && (
+          <Text y={TOP - 4} fill={MONEY_INKS.income} {...LETTERING}>
+            {signFrancs('income', highest)}
+          </Text>
+        )}
+        {deepest > 0 && (
+          <Text y={TOP + BARS_HEIGHT + 14} fill={MONEY_INKS.expense} {...LETTERING}>
+            {signFrancs('expense', deepest)}
+          </Text>
+        )}
         {bars.map(({ month }, at) => (
-          <Text key={month} x={middleOf(at)} y={HEIGHT - 3} fill={colors.muted} {...LETTERING}>
+          <Text
+            key={month}
+            x={middleOf(at)}
+            y={HEIGHT - 3}
+            fill={colors.muted}
+            textAnchor="middle"
+            {...LETTERING}
+          >
             {month.slice(5)}
           </Text>
         ))}
@@ -90,7 +102,7 @@ export default function MonthChart({ bars }) {
         </InfoRow>
       </Touchable>
       {isListed &&
-        bars.map(({ month, income, expense }) => (
+        [...bars].reverse().map(({ month, income, expense }) => (
           <View key={month} style={styles.month}>
             <AppText>{nameMonth(t, month)}</AppText>
             <Row shouldWrap isSpread>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../components/Button.jsx';
 import DiscardDialog from '../../components/DiscardDialog.jsx';
-import Notice from '../../components/Notice.jsx';
+import FailureDialog from '../../components/FailureDialog.jsx';
 import Screen from '../../components/Screen.jsx';
 import { space } from '../../constants/layout.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
@@ -26,14 +26,7 @@ export default function RecordFormScreen({ route }) {
     ),
   );
 
-  const footer = (
-    <>
-      {form.failure && (
-        <Notice tone="error" message={explain(t, form.failure.problem) ?? t('common.saveFailed')} />
-      )}
-      <Button icon="checkmark" label={t('common.save')} onPress={form.submit} />
-    </>
-  );
+  const footer = <Button icon="checkmark" label={t('common.save')} onPress={form.submit} />;
 
   return (
     <Screen ref={page} footer={footer}>
@@ -56,6 +49,13 @@ export default function RecordFormScreen({ route }) {
       ))}
       {!form.isNew && DELETED_HERE.includes(table) && (
         <DeleteButton table={table} id={id} onDeleted={form.leave} />
+      )}
+      {form.failure && (
+        <FailureDialog
+          title={t('farm.form.notSaved')}
+          cause={explain(t, form.failure.problem) ?? t('common.saveFailed')}
+          onClose={form.forgetFailure}
+        />
       )}
       <DiscardDialog {...form.discardDialog} />
     </Screen>

@@ -47,7 +47,8 @@ export default function RecordList({
       renderItem={({ item }) => renderRecord(item)}
       ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
       ListEmptyComponent={nothing}
-      add={isEmpty ? undefined : { label: t(`farm.${table}.add`), onPress: add }}
+      // Under a parent's details, the empty state's button may be below the fold.
+      add={isEmpty && !parentId ? undefined : { label: t(`farm.${table}.add`), onPress: add }}
       {...props}
     />
   );

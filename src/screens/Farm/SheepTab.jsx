@@ -12,7 +12,7 @@ import SheepCard from './SheepCard.jsx';
 
 const SEARCH_FROM = 10;
 
-export default function SheepTab({ notice }) {
+export default function SheepTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const table = useFarmTable('sheep');
@@ -30,7 +30,6 @@ export default function SheepTab({ notice }) {
       )}
       onAdd={() => setQuery('')}
     >
-      {notice}
       {flock.length > 0 && (
         <InfoRow icon="home" variant="label" color={colors.text}>
           {t('farm.sheep.present', { count })}

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
-import Dialog from '../../components/Dialog.jsx';
-import Notice from '../../components/Notice.jsx';
+import FailureDialog from '../../components/FailureDialog.jsx';
 import Screen from '../../components/Screen.jsx';
 import { MAX_BACKUP_BYTES } from '../../domain/backup/backupFile.js';
 import { useBackup } from '../../hooks/useBackup.js';
@@ -41,15 +40,14 @@ export default function BackupScreen() {
         <RestoreDialog backup={picked} onRestored={() => setIsRestored(true)} onClose={close} />
       )}
       {picked?.problem && (
-        <Dialog isOpen title={t('backup.refused')} message={t('backup.unchanged')} onClose={close}>
-          <Notice
-            tone="error"
-            message={t(`backup.problems.${picked.problem}`, {
-              limit: formatMegabytes(MAX_BACKUP_BYTES),
-            })}
-          />
-          <Button variant="secondary" icon="close" label={t('common.close')} onPress={close} />
-        </Dialog>
+        <FailureDialog
+          title={t('backup.refused')}
+          message={t('backup.unchanged')}
+          cause={t(`backup.problems.${picked.problem}`, {
+            limit: formatMegabytes(MAX_BACKUP_BYTES),
+          })}
+          onClose={close}
+        />
       )}
     </Screen>
   );

@@ -4,11 +4,9 @@ import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import ChoiceChips from '../../components/ChoiceChips.jsx';
 import Notice from '../../components/Notice.jsx';
-import RescueNotice from '../../components/RescueNotice.jsx';
 import Screen from '../../components/Screen.jsx';
 import { colors } from '../../constants/colors.js';
 import { LANGUAGE_NAMES } from '../../constants/languages.js';
-import { useAutomaticCopy } from '../../hooks/useAutomaticCopy.js';
 import { useLanguage } from '../../hooks/useLanguage.js';
 import { usePackList } from '../../hooks/usePacks.js';
 import StorageCard from './StorageCard.jsx';
@@ -18,7 +16,6 @@ const LANGUAGES = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ valu
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { language, isDraft, chooseLanguage } = useLanguage();
-  const { hasRescue } = useAutomaticCopy();
   const count = usePackList().packs.filter(({ status }) => status === 'update_available').length;
   const updates = count > 0 && {
     tone: 'warning',
@@ -40,7 +37,6 @@ export default function SettingsScreen({ navigation }) {
 
   return (
     <Screen>
-      {hasRescue && <RescueNotice onOpen={() => navigation.navigate('Rescue')} />}
       <Card icon="language" title={t('settings.language')}>
         <ChoiceChips
           label={t('settings.language')}

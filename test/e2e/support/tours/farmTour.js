@@ -92,6 +92,8 @@ async function tourFinances(phone, farmer, visit) {
   await phone.text(phone.t('common.saveFailed')).waitFor();
   await visit('farm-save-failed');
   await phone.setFaults({ isStorageFull: false });
+  await farmer.answer('common.close');
+  await phone.tap(phone.t('common.retry'));
   await farmer.save();
   await visit('farm-large-total');
 }

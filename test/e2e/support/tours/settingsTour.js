@@ -46,7 +46,6 @@ export async function tourSettings(phone, visit) {
 export async function tourRescue(phone, visit) {
   const farmer = farmerOn(phone);
   await farmer.loseDatabase();
-  await farmer.open();
   await phone.button(phone.t('rescue.open')).waitFor();
   await visit('rescue-notice');
   await phone.tap(phone.t('rescue.open'));
