@@ -21,6 +21,7 @@ export const REPORTS_TO_HIDE = 3;
 /** Calls that one account may make in a clock hour. */
 export const HOURLY_CALLS = {
   joinForum: 60,
+  getMember: 120,
   listTopics: 600,
   getTopic: 600,
   createTopic: 30,

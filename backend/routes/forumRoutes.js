@@ -21,14 +21,19 @@ function orNotFound(result) {
   return result;
 }
 
-/** The caller's member record. The first call makes it, from the name in their token. */
-async function identify({ uid, name }) {
+/** The caller's record. Its owner can write its name directly, so the name is checked again. */
+async function identify({ uid }) {
   const member = await findMember(uid);
-  const { displayName } = validate(memberSchema, { displayName: member.displayName ?? name });
-  return { ...member, displayName, code: member.code ?? (await enrolMember(uid, displayName)) };
+  if (!member.code) throw new HttpsError('failed-precondition', 'Call joinForum first.');
+  return { ...member, ...validate(memberSchema, member) };
 }
 
-export const joinForum = forumCall({ name: 'joinForum', schema: object() }, identify);
+export const joinForum = forumCall({ name: 'joinForum', schema: object() }, async (caller) => {
+  await enrolMember(caller.uid, validate(memberSchema, { displayName: caller.name }).displayName);
+  return identify(caller);
+});
+
+export const getMember = forumCall({ name: 'getMember', schema: object() }, identify);
 
 export const listTopics = forumCall(
   {

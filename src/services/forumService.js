@@ -71,7 +71,7 @@ export function createForumService({ apiKey, projectId, functionsUrl }, device, 
       await disconnect();
       await eraseSession(device);
     },
-    getMember: () => call('joinForum'),
+    getMember: () => call('getMember'),
     listTopics: (request) => call('listTopics', request),
     getTopic: (request) => call('getTopic', request),
     createTopic: (request) => call('createTopic', request, UPLOAD_SECONDS),

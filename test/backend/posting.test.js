@@ -25,6 +25,13 @@ test('every call needs a signed-in caller', async () => {
   }
 });
 
+test('an account that has not joined cannot post', async () => {
+  const auth = { uid: 'newcomer', token: { name: 'Nouveau', role: 'advisor' } };
+  await assert.rejects(functions.createTopic.run({ auth, data: aTopic() }), {
+    code: 'failed-precondition',
+  });
+});
+
 test('lengths are accepted at their edges and refused past them', async () => {
   const { id } = await member.ask();
   const cases = [

@@ -42,6 +42,11 @@ test('the session outlasts a kill, with its tokens in the keystore alone', async
   assert.deepEqual(await launch().getMember(), member);
 });
 
+test('signing in again, as after a lost answer, keeps the account and takes the new name', async () => {
+  const { launch, member } = await signedInPhone();
+  assert.deepEqual(await launch().signIn('Autre test'), { ...member, displayName: 'Autre test' });
+});
+
 test('sign-out makes no request and clears both stores; the next account is new', async (t) => {
   const { keystore, device, launch, member } = await signedInPhone();
   const forum = launch();

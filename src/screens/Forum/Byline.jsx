@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import InfoRow from '../../components/InfoRow.jsx';
 import Pill from '../../components/Pill.jsx';
 import Row from '../../components/Row.jsx';
@@ -16,11 +17,15 @@ export default function Byline({ authorName, authorRole, isMine, syncState = isM
   const { t } = useTranslation();
   return (
     <Row shouldWrap>
-      <InfoRow icon="person" variant="label" color={colors.forestLight}>
-        {authorName}
-      </InfoRow>
+      <View style={styles.name}>
+        <InfoRow icon="person" variant="label" color={colors.forestLight}>
+          {authorName}
+        </InfoRow>
+      </View>
       {authorRole === 'advisor' && <Pill {...describeRole(t, authorRole)} />}
       {syncState && <Pill {...SYNC_PILLS[syncState]} label={t(`forum.sync.${syncState}`)} />}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

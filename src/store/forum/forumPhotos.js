@@ -29,12 +29,14 @@ export const keepPhoto =
 const photoPaths = ({ forum }) =>
   [forum.draft, ...forum.outbox].map((item) => item?.photoPath).filter(Boolean);
 
-/** Saves a change to the draft or the outbox, then removes the photos that it left unused. */
-export const saveWithPhotos =
+/** Makes a change to the draft or the outbox, then removes the photos that it left unused. */
+export const changeWithPhotos =
   (action) =>
   async (dispatch, getState, { files }) => {
     const before = photoPaths(getState());
-    await dispatch(saveChange(action));
+    await dispatch(action);
     const unused = before.filter((path) => !photoPaths(getState()).includes(path));
     await Promise.allSettled(unused.map((path) => files.remove(path)));
   };
+
+export const saveWithPhotos = (action) => changeWithPhotos(saveChange(action));

@@ -1,6 +1,7 @@
 import { byCreation, findMissing } from '../../domain/forum/cache.js';
 import { troubleOf } from '../../domain/forum/sending.js';
 import { newestFirst, searchCache } from '../../domain/forum/topicList.js';
+import { changeWithPhotos } from './forumPhotos.js';
 import {
   selectForum,
   selectMember,
@@ -10,6 +11,10 @@ import {
 } from './forumSlice.js';
 
 const idsOf = (records) => records.map(({ id }) => id);
+
+/** An answer that comes after sign-out is dropped. */
+const cache = (action) => (dispatch, getState) =>
+  selectMember(getState()) && dispatch(changeWithPhotos(action));
 
 /** `search` is { category, filter, query }. Gives a page, and caches its topics. */
 export const fetchTopics =
@@ -21,7 +26,7 @@ export const fetchTopics =
     const showsHiding = !after && !search.query && search.filter !== 'unanswered';
     const known = showsHiding ? searchCache(before, search) : [];
     const missingIds = idsOf(findMissing(known, { page: topics, cursor }, newestFirst));
-    if (selectMember(getState())) dispatch(topicsReceived({ topics, missingIds }));
+    await dispatch(cache(topicsReceived({ topics, missingIds })));
     return { topics, cursor, askedAt: before.visits };
   };
 
@@ -36,7 +41,7 @@ export const fetchThread =
         ...known.filter(({ isMine }) => !isMine),
         ...findMissing(known, { page: posts, cursor }, byCreation),
       ]);
-      if (selectMember(getState())) dispatch(threadReceived({ topic, posts, cursor, staleIds }));
+      await dispatch(cache(threadReceived({ topic, posts, cursor, staleIds })));
     } catch (error) {
       if (troubleOf(error) !== 'gone') throw error;
       dispatch(topicFoundGone(topicId));

@@ -1,10 +1,11 @@
+import { fetchTopics } from '../../../src/store/forum/readingThunks.js';
 import {
   attachPhoto,
   dropDraft,
   queuePost,
   recoverPhoto,
 } from '../../../src/store/forum/writingThunks.js';
-import { createForumPhone, wait } from './forumPhone.js';
+import { aTopic, createForumPhone, wait } from './forumPhone.js';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
@@ -73,4 +74,13 @@ test('a topic whose photo has gone is marked failed, not sent without it', async
   await phone.dispatch(queuePost({ ...TOPIC, photoPath: 'personal/forum/gone.jpg' }));
   await wait();
   expect(phone.state().outbox).toMatchObject([{ syncState: 'failed', trouble: 'photo' }]);
+});
+
+test('a queued topic that a list shows to have arrived frees its photo', async () => {
+  phone.forum.createTopic.mockReturnValue(new Promise(() => {}));
+  await phone.dispatch(queuePost({ ...TOPIC, ...(await attach()) }));
+  const [{ clientId }] = phone.state().outbox;
+  phone.forum.listTopics.mockResolvedValue({ topics: [aTopic(1, { clientId })], cursor: null });
+  await phone.dispatch(fetchTopics({ query: '' }));
+  expect([phone.state().outbox, await phone.disk.keys()]).toEqual([[], []]);
 });
