@@ -5,6 +5,8 @@ import { setRole } from '../../../backend/models/members.js';
 import * as functions from '../../../backend/routes/forumRoutes.js';
 import { EMULATOR_ENV, PROJECT_ID } from '../../../dev/forum/emulatorSettings.js';
 
+const CALLABLES = { ...functions };
+
 export async function clearDatabase() {
   const documents = `projects/${PROJECT_ID}/databases/(default)/documents`;
   const url = `http://${EMULATOR_ENV.FIRESTORE_EMULATOR_HOST}/emulator/v1/${documents}`;
@@ -26,7 +28,7 @@ export const aTopic = (fields) => ({
  */
 export async function newMember({ name = 'Membre test', role } = {}) {
   const auth = { uid: randomUUID(), token: { name } };
-  const call = (functionName, data) => functions[functionName].run({ auth, data });
+  const call = (functionName, data) => CALLABLES[functionName].run({ auth, data });
   const member = await call('joinForum');
   if (role) await setRole(auth.uid, role);
   return {
