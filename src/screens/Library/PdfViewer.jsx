@@ -8,6 +8,7 @@ import Loading from '../../components/Loading.jsx';
 import Row from '../../components/Row.jsx';
 import { colors } from '../../constants/colors.js';
 import { space } from '../../constants/layout.js';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { usePdfViewer } from '../../hooks/usePdfViewer.js';
 import { useServices } from '../../hooks/useServices.js';
 import PdfToolbar from './PdfToolbar.jsx';
@@ -16,12 +17,14 @@ export default function PdfViewer({ pack, onShare, onTrouble }) {
   const { t } = useTranslation();
   const { SealedPage } = useServices();
   const { title, file } = pack.content;
+  const isTextLarge = useIsTextLarge();
   const pageRef = useRef(null);
   const { view, turn, zoom, ...events } = usePdfViewer(pageRef, file, onTrouble);
   return (
     <>
       <Row isSpread style={styles.titleBar}>
-        <AppText variant="label">{title}</AppText>
+        {/* In large text a long title would leave the page no room. */}
+        <AppText variant="label">{isTextLarge ? null : title}</AppText>
         <IconButton icon="share-social" label={t('library.share')} onPress={onShare} />
       </Row>
       <View style={styles.sheet}>
