@@ -32,9 +32,9 @@ export async function encodeTrack(samples) {
   return (await ffmpeg(options, filtered)).output;
 }
 
-/** A speaker's take as it is kept: four times a track's bit rate, and a fifth of a WAV's size. */
+/** A speaker's take as it is kept: twice a track's bit rate, since it is encoded once more. */
 export async function encodeTake(samples) {
-  const options = `${RAW} ${INPUT} -c:a libopus -b:a 48k ${BIT_EXACT} -f ogg`;
+  const options = `${RAW} ${INPUT} -c:a libopus -b:a 24k -vbr constrained ${BIT_EXACT} -f ogg`;
   return (await ffmpeg(options, toBytes(samples))).output;
 }
 

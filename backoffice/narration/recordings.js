@@ -4,7 +4,7 @@ import { ContentError } from '../content/faults.js';
 import { readJson, sha256, toJsonText, writeWhole } from '../content/files.js';
 import { isSameWording } from '../translations/localize.js';
 import { decodeAudio, encodeTake } from './ffmpeg.js';
-import { isClipped, isSilent } from './samples.js';
+import { isClipped, isSilent, trimTake } from './samples.js';
 import { SOUND } from './sound.js';
 
 export const MAX_TAKE_SECONDS = 120;
@@ -34,7 +34,7 @@ export async function saveRecording(contentDir, language, unitId, key, { text, a
   if (verdict.isSilent) return verdict;
 
   const base = takePath(contentDir, language, unitId, key);
-  const take = await encodeTake(samples);
+  const take = await encodeTake(trimTake(samples));
   writeWhole(`${base}.ogg`, take);
   writeWhole(
     `${base}.json`,

@@ -29,3 +29,9 @@ export const repairLookAlikes = (text) =>
   findLookAlikes(text)
     .reduce((fixed, { wrong, right }) => fixed.replaceAll(wrong, right), text.normalize('NFD'))
     .normalize('NFC');
+
+/** Typed or pasted text as it is stored: one line, nothing invisible. A lone no-break space stays. */
+export const tidyText = (text) =>
+  repairLookAlikes(text.replace(/[\p{Cf}\p{Cs}]/gu, ''))
+    .replace(/[\s\p{Cc}]+/gu, (gap) => (/^[\u00A0\u202F]$/.test(gap) ? gap : ' '))
+    .trim();

@@ -17,14 +17,19 @@ const COMPARED = {
 const codeOf = (letters) =>
   `U+${letters.at(-1).codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
 
-/** What a machine can see is wrong: `[{ kind: placeholders|numbers|letter, message }]`. */
+/**
+ * What a machine can see is wrong: `[{ kind: placeholders|numbers|letter, message }]`. The first
+ * two kinds also list what is `wanted` and what was `found`.
+ */
 export function findTranslationProblems(french, text) {
   const changes = Object.entries(COMPARED)
-    .map(([kind, list]) => ({ kind, wanted: list(french) || 'none', found: list(text) || 'none' }))
+    .map(([kind, list]) => ({ kind, wanted: list(french), found: list(text) }))
     .filter(({ wanted, found }) => wanted !== found)
     .map(({ kind, wanted, found }) => ({
       kind,
-      message: `The ${kind} differ: the French has ${wanted} and the translation has ${found}.`,
+      wanted,
+      found,
+      message: `The ${kind} differ: the French has ${wanted || 'none'} and the translation has ${found || 'none'}.`,
     }));
   const letters = findLookAlikes(text).map(({ wrong, right }) => ({
     kind: 'letter',

@@ -7,7 +7,9 @@ import { writeWhole } from '../content/files.js';
 import { readYaml } from '../content/readYaml.js';
 import { repairLookAlikes } from './letters.js';
 
-const entrySchema = group({ fr: text(), text: text(), status: choice(['draft', 'approved']) });
+export const STATUSES = ['draft', 'approved'];
+
+const entrySchema = group({ fr: text(), text: text(), status: choice(STATUSES) });
 const fileSchema = entries(entrySchema);
 
 /** A unit's translations, as `readYaml` gives them, with `entries: Map<key, { fr, text, status }>`. */
