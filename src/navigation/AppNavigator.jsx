@@ -5,37 +5,11 @@ import Logo from '../components/Logo.jsx';
 import { colors } from '../constants/colors.js';
 import { useLaunch } from '../hooks/useLaunch.js';
 import ReadFailure from './ReadFailure.jsx';
-import { farmRoutes } from './routes/farmRoutes.js';
-import { forumRoutes } from './routes/forumRoutes.js';
-import { gameRoutes } from './routes/gameRoutes.js';
-import { homeRoutes } from './routes/homeRoutes.js';
-import { learnerRoutes, learnRoutes } from './routes/learnRoutes.js';
-import { libraryRoutes } from './routes/libraryRoutes.js';
-import { settingsRoutes } from './routes/settingsRoutes.js';
+import { ROUTE_GROUPS } from './routeGroups.js';
 import ScreenFrame from './ScreenFrame.jsx';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
-
-// A group is { load, slices, titles }. `load` gives a module that exports `<Route>Screen` for each
-// route in `titles`; a route's title is a text key, or null for a screen that draws its own banner.
-const ROUTES = [
-  homeRoutes,
-  learnRoutes,
-  learnerRoutes,
-  gameRoutes,
-  farmRoutes,
-  forumRoutes,
-  libraryRoutes,
-  settingsRoutes,
-]
-  .flat()
-  .flatMap((group) =>
-    Object.keys(group.titles).map((name) => ({
-      name,
-      component: (props) => <ScreenFrame group={group} {...props} />,
-    })),
-  );
 
 export default function AppNavigator() {
   const { value: firstRoute, hasFailed, retry } = useLaunch();
@@ -51,8 +25,8 @@ export default function AppNavigator() {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ headerShown: false }}>
-        {ROUTES.map((route) => (
-          <Stack.Screen key={route.name} {...route} />
+        {Object.keys(ROUTE_GROUPS).map((name) => (
+          <Stack.Screen key={name} name={name} component={ScreenFrame} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -11,9 +11,11 @@ import { useIsOnline, useUnsavedChanges } from '../hooks/useDeviceState.js';
 import { useScreenModule } from '../hooks/useScreenModule.js';
 import CrashBoundary from './CrashBoundary.jsx';
 import ReadFailure from './ReadFailure.jsx';
+import { ROUTE_GROUPS } from './routeGroups.js';
 
 /** What every screen gets: its header, its code and data on first use, and room for the keyboard. */
-export default function ScreenFrame({ group, navigation, route }) {
+export default function ScreenFrame({ navigation, route }) {
+  const group = ROUTE_GROUPS[route.name];
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();

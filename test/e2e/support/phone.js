@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from '@playwright/test';
+import { LANGUAGE_NAMES } from '../../../src/constants/languages.js';
 import { SHOTS_DIR } from './folders.js';
-
-const LANGUAGE_NAMES = { fr: 'Français', ee: 'Eʋegbe', kbp: 'Kabɩyɛ' };
 
 /** The interface text of a key, as the app shows it in a language. */
 export function textOf(key, language = 'fr') {
@@ -50,6 +49,8 @@ export async function createPhone(context, { appUrl, packsUrl }) {
     crashes,
     page: null,
     language: 'fr',
+    /** Controls of dev/controls.js that hold for every launch. */
+    settings: {},
     t: (key) => textOf(key, phone.language),
 
     /** Launches the app, killing it first if it is running. `faults` are those of dev/controls.js. */
@@ -62,17 +63,21 @@ export async function createPhone(context, { appUrl, packsUrl }) {
       });
       await phone.page.addInitScript((controls) => (window.nukuDev = controls), {
         packsUrl,
+        ...phone.settings,
         ...faults,
       });
       await phone.page.goto(appUrl);
     },
 
     /** Goes through first launch, downloading the packs with these ids, and ends on Home. */
-    async start({ language = 'fr', packs = [], faults } = {}) {
+    async start({ language = 'fr', packs = [], faults, visit } = {}) {
       await phone.open(faults);
       phone.language = language;
+      await expect(phone.button(LANGUAGE_NAMES[language])).toBeVisible();
+      await visit?.('language-choice');
       await phone.tap(LANGUAGE_NAMES[language]);
       for (const id of packs) await phone.download(id);
+      await visit?.('pack-choice');
       await phone.tap(phone.t('common.continue'));
       await expect(phone.button(phone.t('home.learn'))).toBeVisible();
     },

@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { buildForBrowser } from './build.js';
 
 // Usage: npm run test:e2e -- [NAME...] [Playwright's options]
-const NEEDS_EMULATORS = /^forum/;
+const NEEDS_EMULATORS = /^(forum|screens)/;
 
 const args = process.argv.slice(2);
 const firstOption = args.findIndex((arg) => arg.startsWith('-'));

@@ -1,0 +1,54 @@
+import { expect, test } from './support/fixtures.js';
+import { findAccessFaults, findDisplayFaults, scaleText } from './support/inspectScreen.js';
+import { tourFarm } from './support/tours/farmTour.js';
+import { tourForum } from './support/tours/forumTour.js';
+import { tourGames } from './support/tours/gamesTour.js';
+import { tourLearn } from './support/tours/learnTour.js';
+import { tourLibrary } from './support/tours/libraryTour.js';
+import { tourSettings } from './support/tours/settingsTour.js';
+
+// Every screen and state. Their screenshots are left in .cache/e2e/shots/ to be looked at.
+
+const TOURS = {
+  Learn: tourLearn,
+  Games: tourGames,
+  Farm: tourFarm,
+  Forum: tourForum,
+  Library: tourLibrary,
+  Settings: tourSettings,
+};
+const DISPLAYS = [
+  { language: 'fr', width: 360, fontScale: 1 },
+  ...['fr', 'ee', 'kbp'].map((language) => ({ language, width: 320, fontScale: 2 })),
+];
+
+for (const [area, tour] of Object.entries(TOURS)) {
+  for (const { language, width, fontScale } of DISPLAYS) {
+    test(`${area} holds in ${language} at ${width} dp with ${100 * fontScale}% text`, async ({
+      newPhone,
+    }) => {
+      test.slow();
+      const phone = await newPhone({ viewport: { width, height: 640 } });
+      const hosts = new Set();
+      phone.context.on(
+        'request',
+        (request) => request.url().startsWith('http') && hosts.add(new URL(request.url()).hostname),
+      );
+      await phone.context.addInitScript(scaleText, fontScale);
+      phone.settings = { fontScale };
+
+      async function visit(name) {
+        await phone.shoot(`${language}-${width}/${name}`);
+        const faults = await findDisplayFaults(phone.page);
+        if (fontScale === 1) faults.push(...(await findAccessFaults(phone.page)));
+        expect.soft(faults, name).toEqual([]);
+      }
+
+      await phone.start(
+        area === 'Learn' ? { language, packs: [`rice-${language}`], visit } : { language },
+      );
+      await tour(phone, visit);
+      expect([...hosts]).toEqual(['127.0.0.1']);
+    });
+  }
+}

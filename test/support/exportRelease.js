@@ -1,0 +1,25 @@
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { sumBy } from '../../src/utils/lists.js';
+import { exportApp } from '../e2e/support/build.js';
+
+const OUT_DIR = path.resolve('.cache/release');
+const readJson = (file) => JSON.parse(readFileSync(path.join(OUT_DIR, file), 'utf8'));
+const sizeOf = (file) => statSync(path.join(OUT_DIR, file)).size;
+
+/** Exports the production entry as Hermes bytecode, and describes each platform's result. */
+export function exportRelease(platforms) {
+  exportApp('.', OUT_DIR, ['--source-maps', ...platforms.flatMap((name) => ['--platform', name])], {
+    EXPO_PUBLIC_FIREBASE_API_KEY: 'release-check',
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'release-check',
+  });
+  return platforms.map((platform) => {
+    const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
+    return {
+      sources: readJson(`${bundle}.map`).sources,
+      extensions: assets.map(({ ext }) => ext),
+      bytecodeBytes: sizeOf(bundle),
+      assetBytes: sumBy([...new Set(assets.map((asset) => asset.path))], sizeOf),
+    };
+  });
+}
