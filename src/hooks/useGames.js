@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { resumeSave } from '../domain/games/games.js';
@@ -25,7 +26,12 @@ export const usePlayerName = () => useSelector(selectLearner).name;
 /** `state` is undefined for an empty slot, and null for a damaged save. */
 export function useSlot({ game, slot, scenario }) {
   const dispatch = useDispatch();
-  const save = useSelector((state) => selectSave(state, game, slot));
+  const isFocused = useIsFocused();
+  // The slots stay mounted under a game, and need not be drawn again at each of its turns.
+  const save = useSelector(
+    (state) => selectSave(state, game, slot),
+    (a, b) => !isFocused || a === b,
+  );
   return {
     save,
     state: save && resumeSave(save, scenario),
