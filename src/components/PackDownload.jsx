@@ -107,7 +107,7 @@ export default function PackDownload({
       <ConfirmDialog
         isOpen={isDeleting}
         title={t('packs.deleteTitle', { title: pack.title })}
-        message={t('packs.deleteMessage')}
+        message={t(pack.kind === 'media' ? 'packs.deleteItemMessage' : 'packs.deleteMessage')}
         onConfirm={onDelete}
         onClose={() => setIsDeleting(false)}
       />

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmptyState from '../components/EmptyState.jsx';
 import Header from '../components/Header.jsx';
@@ -56,16 +56,19 @@ export default function ScreenFrame({ navigation, route }) {
         {content ?? (hasFailed ? <ReadFailure onRetry={retry} /> : <Loading />)}
       </CrashBoundary>
       {saving.hasUnsavedChanges && (
-        <View style={{ paddingBottom: insets.bottom }}>
+        <ScrollView style={[styles.warning, { marginBottom: insets.bottom }]}>
           <Notice
             tone="error"
             message={t('trouble.unsaved')}
             action={{ icon: 'refresh', label: t('common.retry'), onPress: saving.retry }}
           />
-        </View>
+        </ScrollView>
       )}
     </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  warning: { flexGrow: 0, maxHeight: '30%' },
+});

@@ -21,6 +21,7 @@ export function createGuardedStorage(storage, onWriteResult = () => {}) {
   let writing = Promise.resolve();
   let nextWrite;
   let hasFailed = false;
+  let isBehind = false;
   let hasStrayRows = true;
 
   async function readIndex() {
@@ -53,9 +54,10 @@ export function createGuardedStorage(storage, onWriteResult = () => {}) {
         return encoded.layout;
       });
     }
+    isBehind = rows.length > 0;
     // A failed write of the index may have landed, so after one the index is always written.
-    if (!rows.length && !hasFailed) return [];
-    if (rows.length) await storage.multiSet(rows);
+    if (!isBehind && !hasFailed) return [];
+    if (isBehind) await storage.multiSet(rows);
     await storage.setItem(INDEX_KEY, JSON.stringify({ format: INDEX_FORMAT, generation, slices }));
     const replaced = states.flatMap(([name]) => sliceKeys(name, layouts[name]));
     layouts = slices;
@@ -78,7 +80,7 @@ export function createGuardedStorage(storage, onWriteResult = () => {}) {
       hasStrayRows = true;
       throw error;
     } finally {
-      onWriteResult({ isSaved: !hasFailed });
+      onWriteResult({ isSaved: !(hasFailed && isBehind) });
     }
   }
 
