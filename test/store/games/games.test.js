@@ -1,5 +1,6 @@
 /** @jest-environment node */
 import { resumeSave } from '../../../src/domain/games/games.js';
+import { composeBackup, parseBackup } from '../../../src/store/backup/backupText.js';
 import { selectBestScore, selectSave } from '../../../src/store/games/gameSelectors.js';
 import { playMove, startGame } from '../../../src/store/games/gameThunks.js';
 import { learnerRemoved, learnerSaved } from '../../../src/store/learners/learnersSlice.js';
@@ -91,4 +92,16 @@ test('saves and best scores belong to their learner, and go with them or with an
   await store.dispatch(saveChange(localDataErased()));
   const { saves, bestScores } = (await phone.launch()).getState().games;
   expect([saves, bestScores]).toEqual([{}, {}]);
+});
+
+test('a backup carries the saves of every game, and the best scores', async () => {
+  const store = await createTestPhone().launch();
+  await finish(store, at('simulation', 1), 0);
+  await finish(store, at('cooperative', 2), 0);
+  await store.dispatch(startGame(at('accounting', 3)));
+  const { saves, bestScores } = store.getState().games;
+  expect(parseBackup(await store.dispatch(composeBackup())).slices.games).toEqual({
+    saves,
+    bestScores,
+  });
 });
