@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { composePicture, composeSource } from './composePicture.js';
 import { drawText } from './drawLabel.js';
-import { readParts } from './readParts.js';
+import { readParts, selectParts, splitTarget } from './readParts.js';
 import { renderSvg } from './renderPicture.js';
 
 const COLUMNS = 4;
@@ -27,18 +27,13 @@ function framePart(id, element) {
 }
 
 function listCells(contentDir, target) {
-  const [folder, name] = target.replace(/\.svg$/, '').split('/');
+  const [folder, name] = splitTarget(target);
   if (folder === 'parts') {
     const parts = readParts(contentDir);
-    return [...parts]
-      .filter(
-        ([id, { element, group }]) =>
-          element.hasAttribute('data-box') && (!name || name === group || name === id),
-      )
-      .map(([id, { element }]) => ({
-        caption: id,
-        svg: composeSource(framePart(id, element), parts),
-      }));
+    return selectParts(parts, name).map(([id, { element }]) => ({
+      caption: id,
+      svg: composeSource(framePart(id, element), parts),
+    }));
   }
   const files = name ? [`${name}.svg`] : readdirSync(join(contentDir, 'pictures', folder)).sort();
   return files

@@ -33,3 +33,16 @@ export function readParts(contentDir) {
   }
   return parts;
 }
+
+export const splitTarget = (target) => target.replace(/\.svg$/, '').split('/');
+
+/** The drawable parts that a name means: those of a file, one by its id, or all without a name. */
+export function selectParts(parts, name) {
+  const selected = [...parts].filter(
+    ([id, { element, group }]) =>
+      element.hasAttribute('data-box') && (!name || name === group || name === id),
+  );
+  if (name && selected.length === 0)
+    throw new Error(`There is no part or file of parts named "${name}".`);
+  return selected;
+}

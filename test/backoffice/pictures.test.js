@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { after, test } from 'node:test';
@@ -9,6 +9,7 @@ import sharp from 'sharp';
 import { composePicture, composeSource } from '../../backoffice/pictures/composePicture.js';
 import { drawContactSheet } from '../../backoffice/pictures/contactSheet.js';
 import { drawLabel } from '../../backoffice/pictures/drawLabel.js';
+import { listParts } from '../../backoffice/pictures/listParts.js';
 import { readParts } from '../../backoffice/pictures/readParts.js';
 import { renderPicture } from '../../backoffice/pictures/renderPicture.js';
 
@@ -103,12 +104,25 @@ test('a contact sheet puts four phone-size pictures in a row', async () => {
   assert.deepEqual([Math.floor(width / 328), Math.floor(height / 246)], [4, 2]);
 });
 
-test('every part of the kit composes, and the guide lists it with its box', () => {
+test('the list of parts gives each box and note, and tells which parts take a colour', () => {
+  const contentDir = makeContent({
+    'parts/more': svg(`<g id="shirt" data-box="0 0 4 3" data-note="neck 2,0"><use href="#wall"/></g>
+      <g id="red" data-box="-1 -2 8 6"><g color="red"><use href="#shirt"/></g></g>`),
+  });
+  assert.deepEqual(listParts(contentDir, ['a', 'parts/more']), [
+    'shirt  0 0 4 3    color  neck 2,0',
+    'red    -1 -2 8 6',
+  ]);
+  assert.deepEqual(listParts(contentDir, ['parts/red']), ['red  -1 -2 8 6']);
+  assert.throws(() => listParts(contentDir, ['parts/less']), /no part.*"less"/);
+});
+
+test('every part of the kit composes, and has a box unless it is a marker', () => {
   const parts = readParts(fileURLToPath(new URL('../../content', import.meta.url)));
-  const guide = readFileSync(new URL('../../docs/drawing-pictures.md', import.meta.url), 'utf8');
   assert.ok(parts.has('tick'));
   for (const [id, { element }] of parts) {
     assert.ok(composeSource(svg(`<use href="#${id}"/>`), parts).includes(` id="${id}"`));
-    assert.match(guide, new RegExp(`[\`#]${id}[\`)].*${element.getAttribute('data-box')}`), id);
+    if (element.tagName !== 'marker')
+      assert.match(element.getAttribute('data-box'), /^(-?\d+ ){2}[1-9]\d* [1-9]\d*$/, id);
   }
 });
