@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { describeFields, openForm, readForm } from '../domain/farm/forms.js';
 import { useFarmActions, useFarmSnapshot } from './useFarm.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
@@ -16,7 +16,7 @@ export function useRecordForm({ table, id, parentId }, onInvalid) {
   const opened = useFarmSnapshot((farm) =>
     openForm({ farm, table, id, parentId, today, createdAt: clock.now().getTime() }),
   );
-  const form = { ...opened, today };
+  const form = useMemo(() => ({ ...opened, today }), [opened, today]);
 
   const formik = useFormik({
     initialValues: form.values,
@@ -25,7 +25,7 @@ export function useRecordForm({ table, id, parentId }, onInvalid) {
   });
   const { values, setValues } = formik;
   const guard = useLeaveGuard(formik.dirty);
-  const fields = describeFields(form, values);
+  const fields = useMemo(() => describeFields(form, values), [form, values]);
 
   function leave() {
     guard.allowLeaving();

@@ -9,13 +9,11 @@ import { useFarmActions, useFarmHistory, useFarmRecord } from '../../hooks/useFa
 import { useToday } from '../../hooks/useToday.js';
 import { formatFrancs, formatQuantity } from '../../utils/formatNumbers.js';
 import { sumBy } from '../../utils/lists.js';
+import ActivityCard from './ActivityCard.jsx';
 import CycleCard from './CycleCard.jsx';
 import CycleLessons from './CycleLessons.jsx';
-import EntryCard from './EntryCard.jsx';
-import { showForm } from './formRoutes.js';
 import RecordActions from './RecordActions.jsx';
 import RecordList from './RecordList.jsx';
-import { word } from './words.js';
 
 export default function CycleScreen({ navigation, route }) {
   const { id } = route.params;
@@ -37,16 +35,7 @@ export default function CycleScreen({ navigation, route }) {
     return save({ table: 'cycles', record }).catch(() => setHasFailed(true));
   }
 
-  const renderActivity = (activity) => (
-    <EntryCard
-      entry={activity}
-      name={word(t, activity.type)}
-      measure={activity.quantity && formatQuantity(activity.quantity, activity.unit ?? '')}
-      kind="expense"
-      amount={activity.costFcfa}
-      onPress={() => showForm(navigation, { table: 'activities', id: activity.id })}
-    />
-  );
+  const renderActivity = (activity) => <ActivityCard activity={activity} />;
 
   return (
     <RecordList table="activities" parentId={id} records={activities} renderRecord={renderActivity}>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChoiceChips from '../../components/ChoiceChips.jsx';
 import Field from '../../components/Field.jsx';
@@ -48,7 +49,7 @@ function findTextName(table, { name, options }, { type }) {
 const HINTED = ['areaHa', 'costFcfa', 'price', 'unit', 'newTag', 'noteType'];
 
 /** One field of a record's form, as describeFields gives it. */
-export default function RecordField({ table, field, values, problem, onChange }) {
+export default memo(function RecordField({ table, field, values, problem, onChange }) {
   const { t } = useTranslation();
   const { name, isOptional, options, maxLength } = field;
   const textName = findTextName(table, field, values);
@@ -86,4 +87,4 @@ export default function RecordField({ table, field, values, problem, onChange })
       />
     </Field>
   );
-}
+});
