@@ -4,7 +4,24 @@ import { openSync } from 'fontkit';
 const font = openSync(
   fileURLToPath(new URL('../../assets/fonts/NotoSans-Bold.ttf', import.meta.url)),
 );
-const UNITS = ['mm', 'cm', 'm', 'km', 'ha', 'g', 'kg', 't', 'mL', 'L', 'min', 'h', 'j', 'F', 'C'];
+const UNITS = [
+  'mm',
+  'cm',
+  'm',
+  'km',
+  'ha',
+  'g',
+  'kg',
+  't',
+  'mL',
+  'L',
+  's',
+  'min',
+  'h',
+  'j',
+  'F',
+  'C',
+];
 const FIGURES = /[\d\s,+\-–=×÷%/°²½¼¾?<>()]+/u;
 const ANCHORS = new Map([
   ['start', 0],
