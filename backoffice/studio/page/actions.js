@@ -1,4 +1,3 @@
-import { apiUrl } from './api.js';
 import { showLevel, showSentence, showState } from './editorView.js';
 import { startTake } from './microphone.js';
 import { findUnfinished, isRecordable } from './rules.js';
@@ -13,7 +12,8 @@ export function createActions(state, { player, leave }) {
   function open(index) {
     const line = unit.lines[index];
     player.pause();
-    const sentence = openSentence(apiUrl(language, unit.id, line.key), line);
+    const sentence = openSentence(state, line);
+    history.replaceState(line.key, '');
     Object.assign(state, { index, sentence, failure: null });
     showSentence(state);
   }
@@ -98,7 +98,7 @@ export function createActions(state, { player, leave }) {
 
     async autosave() {
       const { sentence } = state;
-      if (sentence.isEdited() && sentence.listProblems().length === 0) await attempt(saveDraft);
+      if (sentence.isEdited() && sentence.listProblems().length === 0) await settle();
     },
 
     async approve() {

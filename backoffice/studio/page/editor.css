@@ -1,6 +1,6 @@
 #editor {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 18rem;
+  grid-template-columns: minmax(0, 1fr) 21rem;
   align-items: start;
   gap: 0.75rem;
 }
@@ -11,11 +11,11 @@
   display: grid;
   gap: 0.5rem;
 }
-.source {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 1rem;
-  min-height: 9rem;
+#editor:not([data-language='fr']) .source {
+  min-height: 8rem;
+}
+.side {
+  max-height: calc(100vh - 5rem);
 }
 .sentence {
   font: inherit;
@@ -59,8 +59,8 @@ button.link {
 #picture {
   display: grid;
   place-items: center;
-  align-self: start;
-  width: clamp(14rem, 38vh, 26rem);
+  flex: none;
+  max-width: 21rem;
   aspect-ratio: 4 / 3;
   overflow: hidden;
   border-radius: 0.6rem;
@@ -82,9 +82,6 @@ textarea {
 }
 textarea:read-only {
   background: var(--limePale);
-}
-.tools {
-  align-items: start;
 }
 #letters {
   text-align: center;
@@ -117,6 +114,12 @@ textarea:read-only {
 #unfinished {
   margin-left: auto;
 }
+#voice {
+  display: contents;
+}
+#level {
+  flex-basis: 9rem;
+}
 #meter {
   height: 2rem;
   flex-basis: 6rem;
@@ -124,7 +127,6 @@ textarea:read-only {
 
 #outline {
   position: relative;
-  max-height: calc(100vh - 5rem);
 }
 #outline button {
   display: block;

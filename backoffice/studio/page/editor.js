@@ -3,11 +3,19 @@ import { byId } from './dom.js';
 import { buildOutline, findWarning, showState } from './editorView.js';
 import { bindKeys } from './keys.js';
 import { findUnfinished } from './rules.js';
+import { hasUnsavedText } from './sentence.js';
 import { assistTyping } from './typing.js';
 import { NOTICES } from './wording.js';
 
 const AUTOSAVE_MS = 800;
 const MOVES = ['previous', 'next', 'unfinished', 'goTo', 'back'];
+
+function findStart(state) {
+  const { lines } = state.unit;
+  const unsaved = lines.findIndex((line) => hasUnsavedText(state, line));
+  const beforeReload = lines.findIndex(({ key }) => key === history.state);
+  return [unsaved, beforeReload, findUnfinished(lines), 0].find((index) => index >= 0);
+}
 
 /** Shows a unit one sentence at a time, and wires the buttons and keys to its actions. */
 export function openEditor(language, unit) {
@@ -79,6 +87,6 @@ export function openEditor(language, unit) {
   field.lang = language;
   byId('editor').dataset.language = language;
   byId('editor').hidden = false;
-  actions.open(Math.max(0, findUnfinished(unit.lines)));
+  actions.open(findStart(state));
   showState(state);
 }

@@ -24,31 +24,26 @@
 
       <div id="editor" hidden>
         <div class="desk">
-          <section class="card source">
-            <div id="picture"></div>
-            <div class="stack grow">
-              <p class="hint"><strong id="position"></strong> · <span id="role"></span></p>
-              <p id="safety" class="notice" data-tone="error">
-                <strong>Sécurité.</strong> Une erreur ici peut blesser quelqu’un.
-                <span class="translating"
-                  >Ce texte reste en français jusqu’à votre approbation.</span
-                >
-              </p>
-              <p id="question" class="notice" data-tone="neutral"></p>
-              <p id="french" class="sentence translating"></p>
-              <p id="former" class="notice" data-tone="warning"></p>
-              <p id="placeholders" class="hint">
-                Recopiez les mots entre accolades : l’application met un nom ou un nombre à leur
-                place.
-              </p>
-            </div>
+          <section class="card stack source">
+            <p class="hint"><strong id="position"></strong> · <span id="role"></span></p>
+            <p id="safety" class="notice" data-tone="error">
+              <strong>Sécurité.</strong> Une erreur ici peut blesser quelqu’un.
+              <span class="translating">Ce texte reste en français jusqu’à votre approbation.</span>
+            </p>
+            <p id="question" class="notice" data-tone="neutral"></p>
+            <p id="french" class="sentence translating"></p>
+            <p id="former" class="notice" data-tone="warning"></p>
+            <p id="placeholders" class="hint">
+              Recopiez les mots entre accolades : l’application met un nom ou un nombre à leur
+              place.
+            </p>
           </section>
 
           <section class="card stack">
             <div class="row">
               <label id="text-label" for="text"></label>
               <span id="text-state" class="pill" role="status" hidden></span>
-              <button id="discard" class="link translating">Annuler ma modification</button>
+              <button id="discard" class="link">Annuler ma modification</button>
             </div>
             <textarea
               id="text"
@@ -60,10 +55,12 @@
             ></textarea>
             <p id="problems" class="notice" data-tone="error" role="status" hidden></p>
             <p id="repaired" class="notice" data-tone="neutral" role="status" hidden></p>
-            <div class="row tools translating">
-              <div id="letters" class="row grow" role="group" aria-label="Lettres spéciales"></div>
-              <button id="approve">Approuver</button>
-            </div>
+            <div
+              id="letters"
+              class="row translating"
+              role="group"
+              aria-label="Lettres spéciales"
+            ></div>
             <p class="hint translating">
               Au clavier, tapez un point-virgule puis la lettre : <kbd>; e</kbd> donne ɛ et
               <kbd>; E</kbd> donne Ɛ.
@@ -76,28 +73,31 @@
               <button id="retry">Réessayer</button>
             </div>
             <p id="notice" class="notice" data-tone="warning" role="alert" hidden></p>
-            <p id="unspoken" class="hint">
-              Ce texte est seulement écrit : il n’y a rien à enregistrer.
-            </p>
-            <div id="voice" class="row">
-              <button id="record"><span id="record-label"></span></button>
-              <button id="listen"><span id="listen-label"></span></button>
-              <button id="cancel">Abandonner</button>
-              <span id="take-state" class="pill" role="status"></span>
-              <div id="level" class="row grow">
-                <meter
-                  id="meter"
-                  class="grow"
-                  aria-label="Niveau du micro"
-                  min="-60"
-                  low="-30"
-                  optimum="-12"
-                  high="-2"
-                  max="0"
-                ></meter>
-                <span id="seconds"></span>
+            <div class="row">
+              <button id="approve" class="translating">Approuver</button>
+              <p id="unspoken" class="hint">
+                Ce texte est seulement écrit : il n’y a rien à enregistrer.
+              </p>
+              <div id="voice">
+                <button id="record"><span id="record-label"></span></button>
+                <button id="listen"><span id="listen-label"></span></button>
+                <button id="cancel">Abandonner</button>
+                <span id="take-state" class="pill" role="status"></span>
+                <div id="level" class="row grow">
+                  <meter
+                    id="meter"
+                    class="grow"
+                    aria-label="Niveau du micro"
+                    min="-60"
+                    low="-30"
+                    optimum="-12"
+                    high="-2"
+                    max="0"
+                  ></meter>
+                  <span id="seconds"></span>
+                </div>
+                <audio id="player"></audio>
               </div>
-              <audio id="player"></audio>
             </div>
             <div class="row moves">
               <button id="previous">Précédente</button>
@@ -106,7 +106,10 @@
             </div>
           </section>
         </div>
-        <nav id="outline" class="card rows" aria-label="Phrases"></nav>
+        <div class="stack side">
+          <div id="picture"></div>
+          <nav id="outline" class="card rows" aria-label="Phrases"></nav>
+        </div>
       </div>
     </main>
   </body>

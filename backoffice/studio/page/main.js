@@ -28,6 +28,8 @@ async function showPage({ language, unit: unitId }) {
 }
 
 byId('reload').addEventListener('click', () => location.reload());
+// The browser's Back button would otherwise bring back a list with its old counts.
+window.addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
 
 showPage(Object.fromEntries(new URLSearchParams(location.search))).catch((error) => {
   showTitle('Cette page ne s’ouvre pas');

@@ -1,12 +1,17 @@
 import { tidyText } from '../../translations/letters.js';
-import { putTake, putText } from './api.js';
+import { apiUrl, putTake, putText } from './api.js';
 import { explainProblems } from './rules.js';
+
+const lineUrl = ({ language, unit }, line) => apiUrl(language, unit.id, line.key);
+
+export const hasUnsavedText = (place, line) => localStorage.getItem(lineUrl(place, line)) !== null;
 
 /**
  * The work on one line that the server has yet to accept: the `typed` text, which also waits in
  * the browser's storage, and the `unsavedTake`. Each save brings `line` up to date in place.
  */
-export function openSentence(url, line) {
+export function openSentence(place, line) {
+  const url = lineUrl(place, line);
   const sentence = {
     url,
     line,
