@@ -1,0 +1,4 @@
+title:
+  fr: Bien fermenter
+  text: Fermentation labʋ camɩyɛ
+  status: draft

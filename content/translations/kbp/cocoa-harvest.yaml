@@ -1,0 +1,4 @@
+title:
+  fr: Récolter et écabosser
+  text: Kʋmtʋ nɛ cabosse waa yɔkʋʋ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Réussir la pépinière
+  text: Pépinière labʋ camɩyɛ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Piqueter et planter
+  text: Lona yʋsʋʋ nɛ ɖaŋ, nɛ tɩŋ sɔʋ
+  status: draft

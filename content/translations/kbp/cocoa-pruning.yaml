@@ -1,0 +1,4 @@
+title:
+  fr: Tailler le cacaoyer
+  text: Kookoo tɩʋ pilinzi cɛbʋ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Choisir les semences
+  text: Ɖomasɩ lɩzʋʋ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Bien vendre et faire ses comptes
+  text: Pɛdʋʋ camɩyɛ nɛ liidiye kalʋʋ
+  status: draft

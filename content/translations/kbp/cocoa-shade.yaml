@@ -1,0 +1,4 @@
+title:
+  fr: Régler l'ombrage
+  text: Kuzotuu ñɔɔzʋʋ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Choisir le terrain
+  text: Tɛtʋ lɩzʋʋ
+  status: draft

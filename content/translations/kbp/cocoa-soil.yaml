@@ -1,0 +1,4 @@
+title:
+  fr: Nourrir le sol
+  text: Tɛtʋ tɔɔnaɣ haʋ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Désherber et soigner les jeunes plants
+  text: Ñɩtʋ layʋʋ nɛ tɩŋ cikpeŋ yɔɔ cɔnʋʋ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Les maladies du riz
+  text: Mɔʋ kʋdɔmɩŋ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Sécher et stocker le paddy
+  text: Paddy wɩlʋʋ nɛ kɩ-sɩʋ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Récolter et battre
+  text: Mɔʋ kʋmtʋ nɛ kɩ-mabʋ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: La pépinière
+  text: Mɔʋ pépinière
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Repiquer ou semer en ligne
+  text: Sɔʋ yaa ɖuu canzɩ yɔɔ
+  status: draft

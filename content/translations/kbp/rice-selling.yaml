@@ -1,0 +1,4 @@
+title:
+  fr: Étuver, vendre et compter
+  text: Étuvage, pɛdʋʋ nɛ liidiye kalʋʋ
+  status: draft

@@ -1,0 +1,4 @@
+title:
+  fr: Choisir sa variété
+  text: Mɔʋ variété lɩzʋʋ
+  status: draft

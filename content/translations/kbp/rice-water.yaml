@@ -1,0 +1,4 @@
+title:
+  fr: Gérer l'eau
+  text: Lɩm yɔɔ cɔnʋʋ
+  status: draft
