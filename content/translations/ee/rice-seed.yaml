@@ -80,7 +80,7 @@ s13:
   status: draft
 s14:
   fr: "Entre 60 et 80, semez davantage : 4 bols au lieu de 3."
-  text: "Ne wole 60 kple 80 dome la, ƒã geɖe wu: agba 4 ɖe 3 teƒe."
+  text: "Ne wole 60 kple 80 dome la, ƒã geɖe wu: bol 4 ɖe 3 teƒe."
   status: draft
 s15:
   fr: En dessous de 60, changez de semence.

@@ -320,7 +320,7 @@ q9.c:
   status: draft
 q9.explanation:
   fr: Une surface devinée fausse les quantités de semence et d'engrais. La corde donne la vraie mesure.
-  text: Ne ɖe nèbu lolomea ko la, nuku kple aɖu ƒe agbɔsɔsɔ masɔ o. Kae naa dzidzeme vavãtɔ.
+  text: Ne ɖe nèbu lolomea ko la, nuku kple aɖu ƒe agbɔsɔsɔ masɔ o. Ka lae naa dzidzeme vavãtɔ.
   status: draft
 q10.prompt:
   fr: Un carré fait 10 m de côté. Quelle est sa surface ?

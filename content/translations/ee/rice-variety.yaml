@@ -356,7 +356,7 @@ alt.cycles:
   status: draft
 alt.field-match:
   fr: À gauche, du riz sur un plateau sec, marqué 100, et à droite, du riz dans un bas-fond inondé, marqué 120.
-  text: Le miame la, mɔlu le anyigba kɔkɔ ƒuƒui dzi, kple xexlẽme 100; le ɖusime la, mɔlu le bali si me tsi xa ɖo me, kple xexlẽme 120.
+  text: Le miãme la, mɔlu le anyigba kɔkɔ ƒuƒui dzi, kple xexlẽme 100; le ɖusime la, mɔlu le bali si me tsi xa ɖo me, kple xexlẽme 120.
   status: draft
 alt.roguing:
   fr: Une cultivatrice arrache un plant plus haut que les autres dans un coin de rizière marqué par quatre piquets.
@@ -368,7 +368,7 @@ alt.trial-corner:
   status: draft
 alt.bag-open:
   fr: Un sac grand ouvert, avec un bol posé sur les grains.
-  text: Kotoku si nu woʋu keŋ, eye agba le kuawo dzi.
+  text: Kotoku si nu woʋu keŋ, eye bol le kuawo dzi.
   status: draft
 alt.bag-tied:
   fr: Un sac noué avec une ficelle, sans étiquette.
