@@ -6,7 +6,7 @@ import { NOTICES } from './wording.js';
 
 /** What the speaker can do in a unit. Each action changes `state`, and they run one at a time. */
 export function createActions(state, { player, leave }) {
-  const { language, unit } = state;
+  const { unit } = state;
   let stopTake;
 
   function open(index) {
