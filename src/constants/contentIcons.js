@@ -2,7 +2,7 @@
 export const CONTENT_ICONS = {
   plots: 'map',
   cycles: 'leaf',
-  activities: 'hammer',
+  activities: 'hoe',
   sheep: 'sheep',
   sheepEvents: 'calendar',
   transactions: 'cash',

@@ -39,5 +39,18 @@ export const LEARNING = {
     attempts: {},
     reviews: {},
   },
-  games: { saves: {}, bestScores: { second: { accounting: 90 } } },
+  games: {
+    saves: {
+      'second/simulation/1': {
+        id: 'second/simulation/1',
+        learnerId: 'second',
+        game: 'simulation',
+        slot: 1,
+        stateJson: '{}',
+        score: 0,
+        updatedAt,
+      },
+    },
+    bestScores: { second: { accounting: 90 } },
+  },
 };

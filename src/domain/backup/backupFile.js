@@ -1,10 +1,11 @@
 import { formatInstant, toDay } from '../../utils/dates.js';
 import { mapValues } from '../../utils/lists.js';
+import { isObject } from '../../utils/shapes.js';
 import { countRecords } from '../farm/changes.js';
 import { findInconsistency } from '../farm/integrity.js';
 import { LIMITS } from '../farm/vocabulary.js';
 import { BACKUP_SLICES } from './contents.js';
-import { isInstant, isObject, SLICE_SHAPES } from './shapes.js';
+import { isInstant, SLICE_SHAPES } from './shapes.js';
 
 export const MAX_BACKUP_BYTES = 50e6;
 

@@ -1,4 +1,5 @@
 import { isDay } from '../../utils/dates.js';
+import { isFlag, isObject, isText, oneOf, orNull, shape } from '../../utils/shapes.js';
 import {
   ACTIVITY_TYPES,
   CATEGORIES,
@@ -13,96 +14,77 @@ import { LEARNER_SYMBOLS, MAX_LEARNERS } from '../learn/learners.js';
 
 // Plain predicates rather than Yup: a backup can hold half a million values.
 
-export const isObject = (value) =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
 export const isInstant = (value) =>
-  (isString(value) || Number.isFinite(value)) && !Number.isNaN(new Date(value).getTime());
+  (isText(value) || Number.isFinite(value)) && !Number.isNaN(new Date(value).getTime());
 
-const isString = (value) => typeof value === 'string';
-const isBoolean = (value) => typeof value === 'boolean';
-const isDate = (value) => isString(value) && isDay(value);
+const isDate = (value) => isText(value) && isDay(value);
 // Ids are used as keys of plain objects, where 'constructor' would always be found.
-const isId = (value) => isString(value) && /^[\w:-]{1,80}$/.test(value) && !(value in {});
+const isId = (value) => isText(value) && /^[\w:-]{1,80}$/.test(value) && !(value in {});
 
-const optional = (check) => (value) => value === null || check(value);
-const oneOf = (options) => (value) => options.includes(value);
-const text = (max) => (value) => isString(value) && value.length > 0 && value.length <= max;
+const text = (max) => (value) => isText(value) && value.length > 0 && value.length <= max;
 const upTo = (max) => (value) => Number.isFinite(value) && value > 0 && value <= max;
 const isAmount = (value) => Number.isInteger(value) && value > 0 && value <= LIMITS.amountFcfa;
-
-function shape(fields) {
-  const checks = Object.entries(fields);
-  return (value) => isObject(value) && checks.every(([name, check]) => check(value[name], value));
-}
 
 const mapOf = (check) => (value) =>
   isObject(value) && Object.keys(value).every((key) => !(key in {}) && check(value[key], key));
 
-function tableOf(fields) {
+function recordsOf(fields) {
   const isRecord = shape({ id: isId, createdAt: Number.isFinite, ...fields });
   return mapOf((record, key) => isRecord(record) && record.id === key);
 }
 
-function isJsonObject(value) {
-  try {
-    return isString(value) && isObject(JSON.parse(value));
-  } catch {
-    return false;
-  }
-}
-
-const isNotes = optional(text(LIMITS.notes));
+const isNotes = orNull(text(LIMITS.notes));
 const isWeight = upTo(LIMITS.weightKg);
-const isLearner = shape({ id: isId, name: isString, symbol: oneOf(LEARNER_SYMBOLS) });
+const isLearner = shape({ id: isId, name: isText, symbol: oneOf(LEARNER_SYMBOLS) });
 
 /** Each field of each slice that a backup holds, at the slice's current version. */
 export const SLICE_SHAPES = {
   farm: {
-    plots: tableOf({ name: text(LIMITS.name), areaHa: upTo(LIMITS.areaHa), notes: isNotes }),
-    cycles: tableOf({
+    plots: recordsOf({ name: text(LIMITS.name), areaHa: upTo(LIMITS.areaHa), notes: isNotes }),
+    cycles: recordsOf({
       plotId: isId,
       crop: text(LIMITS.name),
       areaHa: upTo(LIMITS.areaHa),
       sowingDate: isDate,
-      expectedHarvestDate: optional(isDate),
+      expectedHarvestDate: orNull(isDate),
       status: oneOf(CYCLE_STATUSES),
-      yieldKg: optional(upTo(Infinity)),
+      yieldKg: orNull(upTo(Infinity)),
     }),
-    activities: tableOf({
+    activities: recordsOf({
       cycleId: isId,
       type: oneOf(ACTIVITY_TYPES),
       date: isDate,
-      isPlanned: isBoolean,
-      quantity: optional(upTo(LIMITS.quantity)),
-      unit: optional(text(LIMITS.shortText)),
-      costFcfa: optional(isAmount),
-      transactionId: optional(isId),
+      isPlanned: isFlag,
+      quantity: orNull(upTo(LIMITS.quantity)),
+      unit: orNull(text(LIMITS.shortText)),
+      costFcfa: orNull(isAmount),
+      transactionId: orNull(isId),
     }),
-    sheep: tableOf({
+    sheep: recordsOf({
       tag: text(LIMITS.shortText),
       sex: oneOf(SEXES),
-      birthDate: optional(isDate),
-      motherId: optional(isId),
+      birthDate: orNull(isDate),
+      motherId: orNull(isId),
       status: oneOf(SHEEP_STATUSES),
       notes: isNotes,
     }),
-    sheepEvents: tableOf({
+    sheepEvents: recordsOf({
       sheepId: isId,
       type: oneOf(EVENT_TYPES),
       date: isDate,
       weightKg: (value, { type }) => isWeight(value) || (value === null && type !== 'weighing'),
-      amountFcfa: optional(isAmount),
+      amountFcfa: orNull(isAmount),
       notes: isNotes,
-      transactionId: optional(isId),
+      transactionId: orNull(isId),
     }),
-    transactions: tableOf({
+    transactions: recordsOf({
       date: isDate,
       kind: oneOf(KINDS),
       category: (value, { kind }) => CATEGORIES[kind].includes(value),
       amountFcfa: isAmount,
-      label: (value) => isString(value) && value.length <= LIMITS.name,
+      label: (value) => isText(value) && value.length <= LIMITS.name,
       source: oneOf(['manual', 'activity', 'sheep_event']),
-      sourceId: optional(isId),
+      sourceId: orNull(isId),
       isPlanned: (value, { source }) =>
         value === false || (value === true && source === 'activity'),
     }),
@@ -119,25 +101,25 @@ export const SLICE_SHAPES = {
     lessons: mapOf(
       mapOf(
         shape({
-          lessonId: isString,
-          completed: isBoolean,
-          bestQuizScore: optional((score) => Number.isFinite(score) && score >= 0 && score <= 100),
-          isListened: isBoolean,
-          isTaskDone: isBoolean,
+          lessonId: isText,
+          completed: isFlag,
+          bestQuizScore: orNull((score) => Number.isFinite(score) && score >= 0 && score <= 100),
+          isListened: isFlag,
+          isTaskDone: isFlag,
           updatedAt: isInstant,
         }),
       ),
     ),
-    places: mapOf(shape({ lessonId: isString, sentenceId: optional(isString) })),
-    attempts: mapOf(mapOf(shape({ answers: mapOf(isString) }))),
+    places: mapOf(shape({ lessonId: isText, sentenceId: orNull(isText) })),
+    attempts: mapOf(mapOf(shape({ answers: mapOf(isText) }))),
     reviews: mapOf(
       mapOf(
         shape({
-          lessonId: isString,
-          questionId: isString,
+          lessonId: isText,
+          questionId: isText,
           step: Number.isInteger,
-          isMissed: isBoolean,
-          dueOn: optional(isDate),
+          isMissed: isFlag,
+          dueOn: orNull(isDate),
         }),
       ),
     ),
@@ -145,11 +127,11 @@ export const SLICE_SHAPES = {
   games: {
     saves: mapOf(
       shape({
-        id: isString,
+        id: isText,
         learnerId: isId,
         game: oneOf(['simulation', 'cooperative', 'accounting']),
         slot: Number.isInteger,
-        stateJson: isJsonObject,
+        stateJson: isText,
         score: Number.isFinite,
         updatedAt: isInstant,
       }),

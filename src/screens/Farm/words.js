@@ -4,10 +4,6 @@ import { mapValues } from '../../utils/lists.js';
 
 // The icon of each value that a record's lists can take. Its name is farm.words.<value>.
 const ICONS = {
-  rice: 'rice',
-  cocoa: 'cocoa',
-  tomato: 'nutrition',
-  chilli: 'flame',
   planned: 'time',
   growing: 'leaf',
   harvested: 'basket',
@@ -15,7 +11,7 @@ const ICONS = {
   done: 'checkmark-done',
   ploughing: 'reorder-four',
   sowing: 'apps',
-  weeding: 'cut',
+  weeding: 'hoe',
   fertilising: 'bag',
   treatment: 'bug',
   harvest: 'basket',
@@ -56,7 +52,7 @@ const TONES = {
 export const word = (t, value) => ({
   value,
   label: t(`farm.words.${value}`),
-  icon: ICONS[value] ?? 'leaf',
+  icon: CROPS.includes(value) ? value : ICONS[value],
   tone: TONES[value],
 });
 

@@ -48,7 +48,7 @@ test.each([
   ['farm.activities.work.date', '2027-02-30', 'badValue'],
   ['farm.activities.work.costFcfa', 0.5, 'badValue'],
   ['progress.lessons.second.rice-seed.bestQuizScore', 101, 'badValue'],
-  ['games.saves.one', { stateJson: '{' }, 'badValue'],
+  ['games.saves.one', { slot: 1 }, 'badValue'],
   ['farm.plots.plot', undefined, 'orphan'],
   ['farm.sheep.ram.motherId', 'gone', 'orphan'],
   ['learners.currentId', 'gone', 'orphan'],
