@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { readJson, toJsonText, writeWhole } from '../content/files.js';
 import { loadInterface, localeFile } from '../content/loadContent.js';
 import { TRANSLATED_LANGUAGES } from '../content/project.js';
+import { typeset } from '../packs/typeset.js';
 import { localizeUnit } from './localize.js';
 import { findTranslationFaults } from './translationFaults.js';
 
@@ -9,7 +10,7 @@ function compileLocale({ language, texts }) {
   const locale = { meta: { isDraft: texts.some((text) => text.isDraft) } };
   for (const { at, text } of texts.filter((item) => item.language === language)) {
     const parent = at.slice(0, -1).reduce((node, key) => (node[key] ??= {}), locale);
-    parent[at.at(-1)] = text;
+    parent[at.at(-1)] = typeset(text);
   }
   return locale;
 }

@@ -20,7 +20,6 @@ export default function Pill({ label, tone = 'neutral', icon = tones[tone].icon 
 const styles = StyleSheet.create({
   pill: {
     gap: space.xs,
-    maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderRadius: space.lg,

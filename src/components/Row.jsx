@@ -12,7 +12,7 @@ export default function Row({ shouldWrap, isSpread, style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
 });

@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: target.normal,
     color: colors.text,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

@@ -1,10 +1,6 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import french from './locales/fr.json';
-import farm from './locales/parts/farm.json';
-import forum from './locales/parts/forum.json';
-import games from './locales/parts/games.json';
-import library from './locales/parts/library.json';
 
 const TRANSLATIONS = {
   ee: () => import('./locales/ee.json'),
@@ -16,7 +12,7 @@ export function createI18n() {
   i18n.init({
     lng: 'fr',
     fallbackLng: 'fr',
-    resources: { fr: { translation: { ...french, ...farm, ...forum, ...games, ...library } } },
+    resources: { fr: { translation: french } },
     initAsync: false,
     // React Native draws text as text, so escaping would only show as "&#39;".
     interpolation: { escapeValue: false },

@@ -42,6 +42,7 @@ test('a download pauses, survives a kill offline, resumes by itself and can be d
   await tap('Pause');
   await expect(card().getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
   await tap('Reprendre');
+  await expect.poll(() => packServer.requests.length).toBe(14);
 
   await phone.setOffline(true);
   await phone.open();

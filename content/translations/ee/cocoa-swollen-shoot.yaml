@@ -23,7 +23,7 @@ s5:
   text: Le ƒe eve me la, dɔlélea ate ŋu axɔ kotoku ɖeka le eve me le asiwò.
   status: draft
 s6:
-  fr: Beaucoup meurent ensuite.
+  fr: Beaucoup d'arbres meurent ensuite.
   text: Ati geɖe kuna emegbe.
   status: draft
 s7:

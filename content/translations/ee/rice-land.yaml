@@ -43,8 +43,8 @@ s9:
   text: Na diguette-awo nakɔ aɖo afɔkpodzui kple klo dome, si nye cm 20 va ɖo 30, eye nàte anyia ɖo nyuie.
   status: draft
 s10:
-  fr: Donnez-leur au plus 50 cm de large, du coude au bout des doigts.
-  text: Mègana woakeke wu cm 50 o, si nye tso abɔkugluinu va ɖo asibidɛwo nu.
+  fr: Donnez-leur au plus 50 cm de large, soit un demi-pas.
+  text: Mègana woakeke wu cm 50 o, si nye afɔɖeɖe afã.
   status: draft
 s11:
   fr: Pour l'eau en trop, laissez une encoche, une petite ouverture dans la diguette.

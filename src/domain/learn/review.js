@@ -13,7 +13,7 @@ export function scheduleReview(review, { isRight, isSafety, today }) {
     return { step: 0, isMissed: true, dueOn: isSafety ? today : addDays(today, GAPS_IN_DAYS[0]) };
   }
   if (review && !isDue(review, today)) return review;
-  const step = !review || review.isMissed ? 0 : review.step + 1;
+  const step = !review || (review.isMissed && isSafety) ? 0 : review.step + 1;
   const gap = GAPS_IN_DAYS[step];
   return { step, isMissed: false, dueOn: gap ? addDays(today, gap) : null };
 }

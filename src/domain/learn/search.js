@@ -26,14 +26,17 @@ export const indexLessons = (lessons) =>
     });
   });
 
-/** Each word as the spellings that may begin a word of the text. A French plural finds its singular. */
+// Lessons say "séchez les sacs" to someone who searches for "séchage" or "sac".
+const stem = (word) => word.replace(/(...)[sx]$/, '$1').replace(/(....)(age|ation|er|ez)$/, '$1');
+
+/** Each word as the spellings that may begin a word of the text. */
 const readQuery = (query) =>
   query
     .split(/[\s'’-]+/)
     .map((word) =>
       searchKeys(word)
         .filter((key) => key.length > 1)
-        .map((key) => ` ${key.replace(/(...)[sx]$/, '$1')}`),
+        .map((key) => ` ${stem(key)}`),
     )
     .filter((spellings) => spellings.length > 0)
     .slice(0, MAX_QUERY_WORDS);

@@ -18,3 +18,8 @@ export function listOfferedPacks(packs, language) {
   );
   return [...courses, ...games, ...others];
 }
+
+/** Whether another language has already brought most of a course's files to the phone. */
+export const isPartlyHeld = ({ status, topic }, packs) =>
+  status === 'not_downloaded' &&
+  packs.some((other) => other.isInstalled && topic && other.topic === topic);

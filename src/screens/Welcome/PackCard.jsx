@@ -1,11 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.jsx';
 import LanguageLabels from '../../components/LanguageLabels.jsx';
+import Notice from '../../components/Notice.jsx';
 import PackDownload from '../../components/PackDownload.jsx';
 import { LANGUAGE_NAMES } from '../../constants/languages.js';
 import { TOPIC_ICONS } from '../../constants/topics.js';
 import { usePackDownload } from '../../hooks/usePacks.js';
 
-export default function PackCard({ id, language }) {
+export default function PackCard({ id, language, isPartlyHeld }) {
+  const { t } = useTranslation();
   const download = usePackDownload(id);
   const { pack } = download;
   if (!pack) return null;
@@ -22,6 +25,7 @@ export default function PackCard({ id, language }) {
         isDraft={pack.isDraft}
         voiceLanguages={pack.voiceLanguages}
       />
+      {isPartlyHeld && <Notice message={t('packs.shared')} />}
       <PackDownload {...download} />
     </Card>
   );

@@ -1,5 +1,5 @@
 import PackListState from '../../components/PackListState.jsx';
-import { listOfferedPacks } from '../../domain/packs/offer.js';
+import { isPartlyHeld, listOfferedPacks } from '../../domain/packs/offer.js';
 import { useLanguage } from '../../hooks/useLanguage.js';
 import { usePackList } from '../../hooks/usePacks.js';
 import PackCard from './PackCard.jsx';
@@ -11,8 +11,13 @@ export default function PackCards() {
   return (
     <>
       <PackListState {...list} isEmpty={packs.length === 0} />
-      {packs.map(({ id }) => (
-        <PackCard key={id} id={id} language={language} />
+      {packs.map((pack) => (
+        <PackCard
+          key={pack.id}
+          id={pack.id}
+          language={language}
+          isPartlyHeld={isPartlyHeld(pack, packs)}
+        />
       ))}
     </>
   );

@@ -33,6 +33,7 @@ export function createGuardedStorage(storage, onWriteResult = () => {}) {
   }
 
   async function removeUnusedRows(replaced) {
+    if (replaced.length === 0) return;
     const keys = hasStrayRows ? await storage.getAllKeys() : replaced;
     const used = new Set(
       Object.entries(layouts).flatMap(([name, fields]) => sliceKeys(name, fields)),
@@ -74,10 +75,9 @@ export function createGuardedStorage(storage, onWriteResult = () => {}) {
         if (unsaved.get(name) === state) unsaved.delete(name);
       }
       hasFailed = false;
-      if (replaced.length) await removeUnusedRows(replaced).catch(() => (hasStrayRows = true));
+      return replaced;
     } catch (error) {
       hasFailed = true;
-      hasStrayRows = true;
       throw error;
     } finally {
       onWriteResult({ isSaved: !(hasFailed && isBehind) });
@@ -88,7 +88,8 @@ export function createGuardedStorage(storage, onWriteResult = () => {}) {
   function flush() {
     if (!nextWrite) {
       nextWrite = writing.then(writeUnsaved);
-      writing = nextWrite.catch(() => {});
+      // Nobody waits for the old rows to go, except the next write.
+      writing = nextWrite.then(removeUnusedRows).catch(() => (hasStrayRows = true));
     }
     return nextWrite;
   }

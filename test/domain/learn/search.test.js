@@ -23,6 +23,7 @@ const find = (query) => searchLessons(index, query)?.map(({ id }) => id);
 test.each([
   ['  PEPINIERE ', ['nursery/c1', 'water/c1', 'nursery/c0']],
   ["l'uree", ['nursery/c1']],
+  ['trempage', ['nursery/c0']],
   ['semences', ['nursery/c0']],
   ['diguete eau', ['water/c0']],
   ['fa molu', ['draft/c0']],

@@ -7,9 +7,6 @@ import { SHOTS_DIR } from './folders.js';
 /** The interface text of a key, as the app shows it in a language. */
 export function textOf(key, language = 'fr') {
   const texts = JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8'));
-  if (language === 'fr')
-    for (const part of ['farm', 'forum', 'games', 'library'])
-      Object.assign(texts, JSON.parse(readFileSync(`src/i18n/locales/parts/${part}.json`, 'utf8')));
   return (
     key.split('.').reduce((node, name) => node?.[name], texts) ??
     (language === 'fr' ? key : textOf(key))

@@ -89,6 +89,8 @@ test('one change among 20,000 records writes one row and the index, and leaves n
 
   await save(storage, { a: { records: { ...records, id7: { label: 'changed' } } } });
 
+  await storage.flush();
+
   expect(set.mock.calls.flatMap(([pairs]) => pairs)).toHaveLength(2);
   expect([...table.rows.values()].join()).not.toContain('secret');
 });

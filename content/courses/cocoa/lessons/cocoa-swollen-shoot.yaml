@@ -43,7 +43,7 @@ cards:
     picture: decline
     sentences:
       s5: En deux ans, la maladie peut vous prendre un sac sur deux.
-      s6: Beaucoup meurent ensuite.
+      s6: Beaucoup d'arbres meurent ensuite.
       s7: De petits insectes blancs, les cochenilles, portent la maladie d'arbre en arbre.
       s8: Un arbre voisin peut être atteint sans le montrer.
   - id: report

@@ -48,7 +48,7 @@ cards:
       s8: En bas-fond et en irrigué, tracez les diguettes en travers de la pente.
       s35: Plus la pente est forte, plus vos casiers doivent être petits.
       s9: Montez les diguettes à mi-mollet, soit 20 à 30 cm, en tassant bien la terre.
-      s10: Donnez-leur au plus 50 cm de large, du coude au bout des doigts.
+      s10: Donnez-leur au plus 50 cm de large, soit un demi-pas.
       s11: Pour l'eau en trop, laissez une encoche, une petite ouverture dans la diguette.
       s36: Placez-la à 5 cm du sol, soit trois doigts.
       s37: Remontez-la quand le riz grandit.
