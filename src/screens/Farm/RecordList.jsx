@@ -47,8 +47,7 @@ export default function RecordList({
       renderItem={({ item }) => renderRecord(item)}
       ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
       ListEmptyComponent={nothing}
-      // Under a parent's details, the empty state's button may be below the fold.
-      add={isEmpty && !parentId ? undefined : { label: t(`farm.${table}.add`), onPress: add }}
+      add={isEmpty ? undefined : { label: t(`farm.${table}.add`), onPress: add }}
       {...props}
     />
   );

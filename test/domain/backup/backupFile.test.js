@@ -76,7 +76,7 @@ test('a file cut short is damaged, and anything else is foreign', () => {
 
 test('an older slice is upgraded before it is checked', () => {
   const upgrade = (name, state, version) =>
-    name === 'games' && version === 1 ? { ...state, saves: {} } : state;
+    name === 'games' && version === 1 ? { ...state, saves: LEARNING.games.saves } : state;
   const { slices } = readBackup(
     tamper('games.saves', undefined),
     { ...FIRST_VERSIONS, games: 2 },

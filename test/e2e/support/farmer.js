@@ -64,7 +64,6 @@ export function farmerOn(phone) {
       phone
         .button(t(`farm.${table}.addFirst`))
         .or(phone.button(t(`farm.${table}.add`)))
-        .first()
         .click(),
 
     async add(table, values) {
