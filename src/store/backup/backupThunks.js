@@ -3,6 +3,7 @@ import { BACKUP_SLICES } from '../../domain/backup/contents.js';
 import {
   localDataErased,
   openSlices,
+  retrySaving,
   saveChange,
   slicesReplaced,
 } from '../persistence/persistenceThunks.js';
@@ -64,6 +65,8 @@ export const eraseLocalData =
         await files.removeFolder(PERSONAL_FOLDER);
         await backupFiles.clearStaged();
         await dispatch(saveChange(localDataErased()));
+        // A save resolves before the rows that it replaced are removed; the next one waits for them.
+        await dispatch(retrySaving());
       }),
     );
 
