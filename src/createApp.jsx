@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { createLaunch } from './createLaunch.js';
 import { ServicesContext } from './hooks/useServices.js';
 import { createI18n } from './i18n/createI18n.js';
 import AppNavigator from './navigation/AppNavigator.jsx';
@@ -11,6 +12,7 @@ import { createAppStore } from './store/createAppStore.js';
 export function createApp(services) {
   const store = createAppStore(services);
   const i18n = createI18n();
+  const launch = createLaunch(store, i18n);
 
   return function Nuku() {
     return (
@@ -19,7 +21,7 @@ export function createApp(services) {
           <I18nextProvider i18n={i18n}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StatusBar style="light" />
-              <AppNavigator />
+              <AppNavigator launch={launch} />
             </SafeAreaProvider>
           </I18nextProvider>
         </Provider>

@@ -1,5 +1,6 @@
 import { audioService } from '../../src/services/audioService.js';
 import { clockService } from '../../src/services/clockService.js';
+import { displayService } from '../../src/services/displayService.js';
 import { networkService } from '../../src/services/networkService.js';
 import { photoService } from '../../src/services/photoService.js';
 import { controls } from '../controls.js';
@@ -19,7 +20,7 @@ export const createBrowserServices = () => ({
   photos: photoService,
   ...createFileStandIns(openIndexedTable('nuku-files'), controls),
   backupFiles: backupFileStandIn,
-  display: { fontScale: () => controls.fontScale ?? 1 },
+  display: { ...displayService, fontScale: () => controls.fontScale ?? 1 },
   secrets: secretStandIn,
   sharing: { share: async (uri) => window.open(uri) },
   storage: createStorageStandIn(openIndexedTable('nuku-storage'), controls),

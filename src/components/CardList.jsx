@@ -14,6 +14,8 @@ export default function CardList({ add, ...props }) {
       <FlatList
         initialNumToRender={6}
         windowSize={5}
+        // Android would close a dialog whose row the keyboard pushes out of sight.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,

@@ -18,7 +18,7 @@ export default function Field({ label, icon, hint, error, children }) {
         </AppText>
       )}
       {Boolean(error) && (
-        <View role="alert">
+        <View role="alert" aria-live="assertive">
           <InfoRow icon="alert-circle" color={colors.error}>
             {error}
           </InfoRow>

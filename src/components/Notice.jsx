@@ -17,7 +17,7 @@ export default function Notice({
   const { ground, ink } = tones[tone];
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
+      {...(tone === 'error' && { role: 'alert', 'aria-live': 'assertive' })}
       style={[styles.notice, { backgroundColor: ground }]}
     >
       <Row>

@@ -6,6 +6,7 @@ export default function ProgressBar({ percent, label }) {
   const value = Math.min(100, Math.round(percent));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,13 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
 import { findRescue } from '../store/backup/copyFiles.js';
 import { scheduleCopies } from '../store/backup/copySchedule.js';
 import { useServices } from './useServices.js';
-
-const onLeaving = (listener) =>
-  AppState.addEventListener('change', (state) => state === 'background' && listener());
 
 // Loaded on first use, to keep the farm's rules out of start-up.
 const writeCopy = async (store) =>
@@ -16,12 +12,14 @@ const writeCopy = async (store) =>
 /** Starts the automatic copy, and finds the one left behind if the database has vanished. */
 export function useAutomaticCopy() {
   const store = useStore();
-  const { shouldKeepCopy } = useServices().backupFiles;
+  const { backupFiles, display } = useServices();
   const [hasRescue, setHasRescue] = useState(false);
 
   useEffect(() => {
-    if (shouldKeepCopy) scheduleCopies(store, { copy: () => writeCopy(store), onLeaving });
-  }, [shouldKeepCopy, store]);
+    const onLeaving = (listener) => display.watch((isInFront) => isInFront || listener());
+    if (backupFiles.shouldKeepCopy)
+      scheduleCopies(store, { copy: () => writeCopy(store), onLeaving });
+  }, [backupFiles, display, store]);
 
   useFocusEffect(
     useCallback(() => {

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 /**
  * Runs `load`, which must be memoised, and runs it again when it changes or on `retry`.
- * A result that arrives for an earlier `load` is dropped.
+ * A result that arrives for an earlier `load` is dropped. With no `load` it waits.
  */
 export function useLoad(load) {
   const [attempt, setAttempt] = useState(0);
@@ -11,7 +11,7 @@ export function useLoad(load) {
   useEffect(() => {
     let isCurrent = true;
     const settle = (result) => isCurrent && setOutcome({ load, attempt, ...result });
-    load().then(
+    load?.().then(
       (value) => settle({ value }),
       () => settle({ hasFailed: true }),
     );

@@ -6,14 +6,14 @@ import { useLoad } from './useLoad.js';
 const modules = new Map();
 
 /** Loads a group of screens and opens the stored slices that it needs. Immediate the second time. */
-export function useScreenModule({ load, slices }) {
+export function useScreenModule({ load, slices, screens = modules.get(load) }) {
   const dispatch = useDispatch();
   const isOpen = useSelector((state) => slices.every((name) => selectIsOpen(state, name)));
-  const { hasFailed, retry } = useLoad(
-    useCallback(async () => {
-      const [screens] = await Promise.all([load(), dispatch(openSlices(slices))]);
-      modules.set(load, screens);
-    }, [dispatch, load, slices]),
-  );
-  return { screens: isOpen ? modules.get(load) : undefined, hasFailed, retry };
+  const isReady = isOpen && Boolean(screens);
+  const prepare = useCallback(async () => {
+    const [loaded] = await Promise.all([load(), dispatch(openSlices(slices))]);
+    modules.set(load, loaded);
+  }, [dispatch, load, slices]);
+  const { hasFailed, retry } = useLoad(isReady ? null : prepare);
+  return { screens: isReady ? screens : undefined, hasFailed, retry };
 }

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
-import Logo from '../components/Logo.jsx';
 import { colors } from '../constants/colors.js';
 import { useLaunch } from '../hooks/useLaunch.js';
 import ReadFailure from './ReadFailure.jsx';
@@ -11,17 +10,11 @@ import ScreenFrame from './ScreenFrame.jsx';
 const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
-export default function AppNavigator() {
-  const { value: firstRoute, hasFailed, retry } = useLaunch();
+export default function AppNavigator({ launch }) {
+  const { firstRoute, hasFailed, retry } = useLaunch(launch);
 
   if (hasFailed) return <ReadFailure onRetry={retry} />;
-  if (!firstRoute) {
-    return (
-      <View style={styles.splash}>
-        <Logo size={160} />
-      </View>
-    );
-  }
+  if (!firstRoute) return <View style={styles.splash} />;
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ headerShown: false }}>
@@ -36,8 +29,6 @@ export default function AppNavigator() {
 const styles = StyleSheet.create({
   splash: {
     flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: colors.forest,
   },
 });

@@ -48,7 +48,11 @@ export default function ScreenFrame({ navigation, route }) {
 
   return (
     // Edge-to-edge Android no longer shrinks the window, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.frame}
+    >
       {titleKey && (
         <Header title={t(titleKey)} isOnline={isOnline} onBack={() => navigation.goBack()} />
       )}

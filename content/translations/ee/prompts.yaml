@@ -3,8 +3,8 @@ language:
   text: Woezɔ̃ ɖe Nuku me. Ka asi wò gbegbɔgblɔ ŋu. Fransegbe le etame. Eʋegbe le titina. Kabyègbe le ete.
   status: draft
 packs:
-  fr: Voici les cours. Touchez le bouton avec la flèche pour garder un cours dans le téléphone. Ensuite, il marche sans réseau.
-  text: Nusɔsrɔ̃awoe nye esi. Ka asi bouton si dzi aŋutrɔ le la ŋu be nàdzra nusɔsrɔ̃ aɖe ɖo ɖe kaƒomɔa me. Emegbe la, awɔ dɔ ne réseau meli o gɔ̃ hã.
+  fr: Voici les cours. D'abord le riz, puis le cacao, puis les légumes. Touchez la flèche qui descend pour garder un cours dans le téléphone. Ensuite, il marche sans réseau.
+  text: Nusɔsrɔ̃awoe nye esi. Mɔlu le gbã, emegbe koko, emegbe amagbewo. Ka asi aŋutrɔ si trɔ ta ɖe anyi la ŋu be nàdzra nusɔsrɔ̃ aɖe ɖo ɖe kaƒomɔa me. Emegbe la, awɔ dɔ ne réseau meli o gɔ̃ hã.
   status: draft
 home:
   fr: Vous êtes à l'accueil. Touchez le grand bouton vert clair pour apprendre. Le bouton rouge montre les premiers secours.

@@ -1,7 +1,7 @@
 import HomeScreen from '../../screens/Home/HomeScreen.jsx';
 
 export const homeRoutes = [
-  { load: async () => ({ HomeScreen }), slices: [], titles: { Home: null } },
+  { screens: { HomeScreen }, slices: [], titles: { Home: null } },
   {
     load: () => import('../../screens/Welcome/index.js'),
     slices: [],

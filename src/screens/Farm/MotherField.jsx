@@ -31,6 +31,7 @@ export default function MotherField({ name, label, value, recordId, error, onCha
         <Picker
           accessibilityLabel={label}
           prompt={label}
+          dropdownIconColor={colors.muted}
           selectedValue={value}
           style={styles.picker}
           itemStyle={styles.item}

@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     maxWidth: '100%',
   },
-  label: { flexGrow: 1 },
+  label: { marginRight: 'auto' },
 });

@@ -12,7 +12,6 @@ export default function LedgerRow({ icon, label, value, color = colors.text, isT
   return (
     <Row accessible shouldWrap style={[styles.row, isTotal && styles.total]} {...props}>
       <View style={isTextLarge ? styles.wrappingLabel : styles.label}>
-        {' '}
         <InfoRow icon={icon} color={color} variant={isTotal ? 'label' : 'body'}>
           {label}
         </InfoRow>

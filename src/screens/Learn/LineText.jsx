@@ -19,4 +19,4 @@ export default function LineText({ line, variant = 'lesson', isTranslated }) {
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1, flexGrow: 1 } });
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

@@ -2,16 +2,20 @@ import { resumeForum } from '../forum/resumeForum.js';
 import { resumeDownloads } from '../packs/packThunks.js';
 import { connectionChanged } from './deviceSlice.js';
 
-/** Picks up waiting downloads and posts at launch and at each change of connection. */
-export const watchConnection =
+/** Picks up waiting work at launch, at each change of connection, and on returning to the app. */
+export const watchDevice =
   () =>
-  (dispatch, getState, { network }) => {
+  (dispatch, getState, { network, display }) => {
     let wasOnline;
-    return network.watch((isOnline) => {
-      if (isOnline === wasOnline) return;
-      wasOnline = isOnline;
-      dispatch(connectionChanged(isOnline));
-      dispatch(resumeDownloads());
-      dispatch(resumeForum());
-    });
+    const stops = [
+      network.watch((isOnline) => {
+        if (isOnline === wasOnline) return;
+        wasOnline = isOnline;
+        dispatch(connectionChanged(isOnline));
+        dispatch(resumeDownloads());
+        dispatch(resumeForum());
+      }),
+      display.watch((isInFront) => isInFront && dispatch(resumeDownloads())),
+    ];
+    return () => stops.forEach((stop) => stop());
   };

@@ -22,7 +22,7 @@ const PROGRESS_STEPS = 100;
  * removed between transfers, never during one, which may be counting on a file that it shares.
  */
 export function createDownloadQueue({ dispatch, getState }, services) {
-  const { files } = services;
+  const { files, display } = services;
   let work = Promise.resolve();
   let active = null;
   let shouldTidy = false;
@@ -97,7 +97,10 @@ export function createDownloadQueue({ dispatch, getState }, services) {
       if (!transfer || !selectIsOnline(getState())) return;
       const abort = new AbortController();
       active = { id: transfer.id, abort };
+      // Android stops the timers that retry a download when the screen goes off.
+      display.keepOn(true);
       const outcome = await run(transfer, abort.signal).catch(() => ({ state: 'interrupted' }));
+      display.keepOn(false);
       active = null;
       if (outcome && !abort.signal.aborted)
         dispatch(packActions.transferStopped({ id: transfer.id, ...outcome }));

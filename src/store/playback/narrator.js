@@ -99,7 +99,10 @@ export function createNarrator(audio, report) {
   }
 
   function onStatus(status) {
-    if (status.hasFailed && speech) fail(speech);
+    if (!speech) {
+      // The end of a phone call, or a headset's button, restarts the player on its own.
+      if (audio.read().isPlaying) audio.pause();
+    } else if (status.hasFailed) fail(speech);
     else if (!settleLoad) follow(status);
     else if (audio.read().isLoaded) settleLoad(true);
   }

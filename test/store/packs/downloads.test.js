@@ -99,6 +99,15 @@ describe('a 1,000,000-byte file cut at byte 400,000 by a kill', () => {
   });
 });
 
+test('the screen stays on during a download, and no longer', async () => {
+  const app = await setUp();
+  app.server.publish('rice', 1, [A]);
+  const seen = [];
+  app.at(50000, () => seen.push(app.phone.isKeptOn));
+  await app.download();
+  expect([...seen, app.phone.isKeptOn]).toEqual([true, false]);
+});
+
 test('cuts anywhere cost no byte twice', () =>
   fc.assert(
     fc.asyncProperty(

@@ -124,6 +124,16 @@ test('a pause and a resume from the lock screen show in the app', async () => {
   expect(playback).toMatchObject({ isPlaying: true, lineId: 's2' });
 });
 
+test('a lesson left during a phone call does not come back after it', async () => {
+  const { narrator, speak } = setUp();
+  speak('lesson', { title: 'Leçon' });
+  await pass(1);
+  narrator.hush('lesson');
+  speaker.players[0].play();
+  await pass(0.3);
+  expect(speaker.players[0].playing).toBe(false);
+});
+
 test('a track that ends a little before its last cue still finishes', async () => {
   const { speak } = setUp();
   speaker.duration = 11.5;

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   sentence: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: space.xs,
     minHeight: target.large,
     paddingHorizontal: space.sm,

@@ -36,7 +36,7 @@ export default function LessonPlayer({ lessons, start }) {
         <LessonPicture
           isDescribed
           picture={card.picture}
-          style={[styles.picture, { maxWidth: (height * PICTURE_SHARE_OF_HEIGHT * 4) / 3 }]}
+          maxWidth={(height * PICTURE_SHARE_OF_HEIGHT * 4) / 3}
         />
       </View>
       <CardText key={`${lesson.id}/${card.id}`} card={card} player={player} />
@@ -56,5 +56,4 @@ const styles = StyleSheet.create({
   dots: { flexDirection: 'row', gap: space.xs },
   dot: { flex: 1, height: space.xs, borderRadius: radius.round, backgroundColor: colors.line },
   reached: { backgroundColor: colors.success },
-  picture: { alignSelf: 'center', width: '100%' },
 });

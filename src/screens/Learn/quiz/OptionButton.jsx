@@ -41,7 +41,7 @@ export default function OptionButton({ option, place, isChosen, isSpoken, verdic
       <Icon size={32} {...mark} />
       <View testID={isSpoken ? 'spoken-option' : undefined} style={styles.body}>
         {option.picture ? (
-          <LessonPicture picture={option.picture} style={styles.picture} />
+          <LessonPicture picture={option.picture} maxWidth={168} />
         ) : (
           <LineText line={option} />
         )}
@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   body: { flex: 1 },
-  picture: { alignSelf: 'center', width: '100%', maxWidth: 168, borderRadius: space.sm },
   spoken: { backgroundColor: colors.limePale, boxShadow: `0 0 0 3px ${colors.limeDark}` },
   right: { borderColor: colors.success, backgroundColor: colors.successPale },
   wrong: { borderColor: colors.error, backgroundColor: colors.errorPale },

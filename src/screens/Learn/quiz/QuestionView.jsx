@@ -9,6 +9,7 @@ import Screen from '../../../components/Screen.jsx';
 import SpeakerButton from '../../../components/SpeakerButton.jsx';
 import { colors } from '../../../constants/colors.js';
 import { space } from '../../../constants/layout.js';
+import { DOUBLE_TAP_MS } from '../../../constants/timing.js';
 import { arrangeOptions, rightOption } from '../../../domain/learn/quiz.js';
 import { useFollowScroll } from '../../../hooks/useFollowScroll.js';
 import { useVoice } from '../../../hooks/useVoice.js';
@@ -18,9 +19,6 @@ import LessonUnavailable from '../LessonUnavailable.jsx';
 import LineText from '../LineText.jsx';
 import Explanation from './Explanation.jsx';
 import OptionButton from './OptionButton.jsx';
-
-// Next takes Confirm's place, so a double tap would otherwise skip the explanation.
-const DOUBLE_TAP_MS = 400;
 
 /** One question, spoken on arrival. Give it a new key for each question. */
 export default function QuestionView({ lesson, question, seed, number, total, onAnswer, onNext }) {
@@ -47,6 +45,7 @@ export default function QuestionView({ lesson, question, seed, number, total, on
 
   function confirm() {
     setStage('explaining');
+    // Next takes Confirm's place, so a double tap would otherwise skip the explanation.
     setTimeout(() => setStage('done'), DOUBLE_TAP_MS);
     onAnswer(chosen.id);
     explain();
