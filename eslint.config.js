@@ -6,7 +6,7 @@ const AREAS = ['Welcome', 'Home', 'Learn', 'Games', 'Farm', 'Forum', 'Library', 
 
 // What each folder of src/ may import, besides itself.
 const LAYERS = {
-  navigation: ['screens', 'hooks', 'components', 'constants', 'utils'],
+  navigation: ['screens', 'hooks', 'store', 'components', 'constants', 'utils'],
   screens: ['hooks', 'store', 'domain', 'components', 'constants', 'utils'],
   components: ['constants', 'utils'],
   hooks: ['store', 'domain', 'i18n', 'constants', 'utils'],

@@ -30,10 +30,11 @@ function describeLanguages(edition, course, lessons) {
   };
 }
 
-const outlineLesson = ({ id, title, frenchTitle, cards, duration }) => ({
+const outlineLesson = ({ id, title, frenchTitle, isTitleDraft, cards, duration }) => ({
   id,
   title,
   frenchTitle,
+  isTitleDraft,
   picture: (cards.find((card) => card.kind === 'step') ?? cards[0]).picture,
   duration,
 });
@@ -59,8 +60,7 @@ async function buildCourse(edition, course, files) {
       })),
       modules: modules.map((item) => ({
         id: item.id,
-        title: item.title,
-        frenchTitle: item.frenchTitle,
+        ...edition.title(course, `module.${item.id}`),
         file: files.addJson(item),
         lessons: item.lessons.map(outlineLesson),
       })),

@@ -42,7 +42,11 @@ export function createEditions({ contentDir, units }, report) {
 
     function title(unit, key = 'title') {
       const shown = text(unit, key);
-      return { title: shown.text, ...(shown.language !== 'fr' && { frenchTitle: shown.french }) };
+      return {
+        title: shown.text,
+        ...(shown.language !== 'fr' && { frenchTitle: shown.french }),
+        ...(shown.isDraft && { isTitleDraft: true }),
+      };
     }
 
     function line(unit, key, track = NO_TRACK) {

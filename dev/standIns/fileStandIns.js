@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import SparkMD5 from 'spark-md5';
+import { ArrayBuffer as Md5 } from 'spark-md5';
 import { waitFor } from '../controls.js';
 
 const DISK_BYTES = 2e9;
@@ -55,7 +55,7 @@ export function createFileStandIns(table, controls, request = (...args) => fetch
       return urls.get(path);
     },
     size: async (path) => (await find(path))?.size ?? 0,
-    md5: async (path) => SparkMD5.ArrayBuffer.hash(await bytesOf(path)),
+    md5: async (path) => Md5.hash(await bytesOf(path)),
     readText: async (path) => (await read(path)).text(),
     readBase64: async (path) => fromByteArray(new Uint8Array(await bytesOf(path))),
     writeText: (path, text) => write(path, [text]),

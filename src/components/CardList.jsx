@@ -12,7 +12,8 @@ export default function CardList({ add, ...props }) {
   return (
     <View style={styles.frame}>
       <FlatList
-        initialNumToRender={6}
+        initialNumToRender={3}
+        maxToRenderPerBatch={4}
         windowSize={5}
         // Android would close a dialog whose row the keyboard pushes out of sight.
         removeClippedSubviews={false}

@@ -3,19 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors.js';
 import { cardSurface, space } from '../constants/layout.js';
 import AppText from './AppText.jsx';
+import ContentTitle from './ContentTitle.jsx';
 import IconDisc from './IconDisc.jsx';
 import Picture from './Picture.jsx';
 import Touchable from './Touchable.jsx';
 
 /** The one obvious next step, on Home and in Learn. See useNextStep. */
-export default function ContinueCard({ title, isQuiz, hasBegun, source, onPress }) {
+export default function ContinueCard({ lesson, isQuiz, hasBegun, source, onPress }) {
   const { t } = useTranslation();
   const lessonKey = hasBegun ? 'learn.continueLesson' : 'learn.start';
   const action = t(isQuiz ? 'learn.takeQuiz' : lessonKey);
   return (
     <Touchable
       testID="continue"
-      aria-label={`${action} : ${title}`}
+      aria-label={`${action} : ${lesson.title}`}
       onPress={onPress}
       style={styles.card}
     >
@@ -25,7 +26,7 @@ export default function ContinueCard({ title, isQuiz, hasBegun, source, onPress 
       </View>
       <View style={styles.words}>
         <AppText variant="heading">{action}</AppText>
-        <AppText variant="caption">{title}</AppText>
+        <ContentTitle of={lesson} variant="caption" noteColor={colors.forestLight} />
       </View>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DOUBLE_TAP_MS } from '../constants/timing.js';
 import { formatMegabytes } from '../utils/formatNumbers.js';
 import Button from './Button.jsx';
 import ConfirmDialog from './ConfirmDialog.jsx';
@@ -50,16 +51,34 @@ export default function PackDownload({
   const { t } = useTranslation();
   const [refusal, setRefusal] = useState(null);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [isSettling, setIsSettling] = useState(false);
   const trouble = describeTrouble(t, { pack, isOnline, refusal });
   const total = formatMegabytes(pack.sizeBytes);
   const isQueued = pack.transferState === 'queued';
   const start = !isQueued && !pack.isTooNew && START_BUTTONS[pack.status];
 
-  const renderButton = ({ labelKey, ...props }) => (
+  const removal = pack.transferState
+    ? { title: t('packs.cancelTitle'), message: t('packs.deleteItemMessage'), onConfirm: onCancel }
+    : {
+        title: t('packs.deleteTitle', { title: pack.title }),
+        message: t(pack.kind === 'media' ? 'packs.deleteItemMessage' : 'packs.deleteMessage'),
+        onConfirm: onDelete,
+      };
+
+  // Each button gives its place to another, which a double tap would press.
+  function settle(act) {
+    setIsSettling(true);
+    setTimeout(() => setIsSettling(false), DOUBLE_TAP_MS);
+    return act();
+  }
+
+  const renderButton = ({ labelKey, onPress, ...props }) => (
     <Button
       label={t(labelKey)}
       aria-label={`${t(labelKey)} : ${pack.title}`}
       style={styles.button}
+      isDisabled={isSettling}
+      onPress={() => settle(onPress)}
       {...props}
     />
   );
@@ -93,7 +112,7 @@ export default function PackDownload({
             variant: 'secondary',
             icon: 'close',
             labelKey: 'common.cancel',
-            onPress: onCancel,
+            onPress: () => setIsDeleting(true),
           })}
         {pack.isInstalled &&
           !pack.transferState &&
@@ -104,13 +123,7 @@ export default function PackDownload({
             onPress: () => setIsDeleting(true),
           })}
       </Row>
-      <ConfirmDialog
-        isOpen={isDeleting}
-        title={t('packs.deleteTitle', { title: pack.title })}
-        message={t(pack.kind === 'media' ? 'packs.deleteItemMessage' : 'packs.deleteMessage')}
-        onConfirm={onDelete}
-        onClose={() => setIsDeleting(false)}
-      />
+      <ConfirmDialog isOpen={isDeleting} {...removal} onClose={() => setIsDeleting(false)} />
     </>
   );
 }

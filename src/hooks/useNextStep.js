@@ -18,7 +18,7 @@ export function useNextStep() {
   const lessonId = step.lesson.id;
   const route = step.isQuiz ? ['Quiz', { lessonId }] : ['Lesson', { lessonId, shouldPlay: true }];
   return {
-    title: step.lesson.title,
+    lesson: step.lesson,
     isQuiz: step.isQuiz,
     hasBegun,
     source,

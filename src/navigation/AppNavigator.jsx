@@ -6,9 +6,13 @@ import { useLaunch } from '../hooks/useLaunch.js';
 import ReadFailure from './ReadFailure.jsx';
 import { ROUTE_GROUPS } from './routeGroups.js';
 import ScreenFrame from './ScreenFrame.jsx';
+import { loadAreas } from './useScreenGroup.js';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+
+// Once the first screen is drawn. A failure shows when a screen asks for its area.
+const preloadAreas = () => setTimeout(() => loadAreas().catch(() => {}), 300);
 
 export default function AppNavigator({ launch }) {
   const { firstRoute, hasFailed, retry } = useLaunch(launch);
@@ -16,7 +20,7 @@ export default function AppNavigator({ launch }) {
   if (hasFailed) return <ReadFailure onRetry={retry} />;
   if (!firstRoute) return <View style={styles.splash} />;
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={THEME} onReady={preloadAreas} documentTitle={{ enabled: false }}>
       <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ headerShown: false }}>
         {Object.keys(ROUTE_GROUPS).map((name) => (
           <Stack.Screen key={name} name={name} component={ScreenFrame} />

@@ -8,10 +8,10 @@ import Loading from '../components/Loading.jsx';
 import Notice from '../components/Notice.jsx';
 import Screen from '../components/Screen.jsx';
 import { useIsOnline, useUnsavedChanges } from '../hooks/useDeviceState.js';
-import { useScreenModule } from '../hooks/useScreenModule.js';
 import CrashBoundary from './CrashBoundary.jsx';
 import ReadFailure from './ReadFailure.jsx';
 import { ROUTE_GROUPS } from './routeGroups.js';
+import { useScreenGroup } from './useScreenGroup.js';
 
 /** What every screen gets: its header, its code and data on first use, and room for the keyboard. */
 export default function ScreenFrame({ navigation, route }) {
@@ -20,13 +20,14 @@ export default function ScreenFrame({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const saving = useUnsavedChanges();
-  const { screens, hasFailed, retry } = useScreenModule(group);
+  const { screens, hasFailed, retry } = useScreenGroup(group);
   const titleKey = group.titles[route.name];
 
-  const content = useMemo(() => {
-    const Content = screens?.[`${route.name}Screen`];
-    return Content && <Content navigation={navigation} route={route} />;
-  }, [screens, navigation, route]);
+  const Content = screens?.[`${route.name}Screen`];
+  const content = useMemo(
+    () => Content && <Content navigation={navigation} route={route} />,
+    [Content, navigation, route],
+  );
 
   const renderCrash = (tryAgain) => (
     <Screen>

@@ -7,9 +7,8 @@ import { libraryRoutes } from './routes/libraryRoutes.js';
 import { settingsRoutes } from './routes/settingsRoutes.js';
 
 /**
- * Each route's group: { load, slices, titles }. `load` gives a module that exports `<Route>Screen`,
- * unless the group comes with its `screens`.
- * `slices` are opened first, and a title is a text key, or null for a screen with its own banner.
+ * Each route's group: { area, slices, titles }. The area exports `<Route>Screen`, the slices are
+ * opened first, and a title is a text key, or null for a screen with its own banner.
  */
 export const ROUTE_GROUPS = Object.fromEntries(
   [

@@ -59,6 +59,21 @@ test('a download pauses, survives a kill offline, resumes by itself and can be d
   await expect(card().getByRole('button', { name: 'Télécharger' })).toBeVisible();
 });
 
+test('a double tap presses one button, and cancelling asks first', async ({
+  phone,
+  packServer,
+}) => {
+  stallAfter(packServer, 12);
+  const { card, tap } = await startDownload(phone);
+  await card()
+    .getByRole('button', { name: 'Pause' })
+    .dblclick({ position: { x: 20, y: 20 } });
+  await tap('Annuler');
+  await expect(phone.text('Supprimer ce qui est déjà reçu ?')).toBeVisible();
+  await phone.tap('Supprimer');
+  await expect(card().getByRole('button', { name: 'Télécharger' })).toBeVisible();
+});
+
 test('ten cuts cost at most 2% more bytes', async ({ phone, packServer }) => {
   const cuts = createCuts(10);
   packServer.intercept = cuts.handle;

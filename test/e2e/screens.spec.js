@@ -5,17 +5,18 @@ import { tourForum } from './support/tours/forumTour.js';
 import { tourGames } from './support/tours/gamesTour.js';
 import { tourLearn } from './support/tours/learnTour.js';
 import { tourLibrary } from './support/tours/libraryTour.js';
-import { tourSettings } from './support/tours/settingsTour.js';
+import { tourRescue, tourSettings } from './support/tours/settingsTour.js';
 
 // Every screen and state. Their screenshots are left in .cache/e2e/shots/ to be looked at.
 
 const TOURS = {
   Learn: tourLearn,
   Games: tourGames,
-  Farm: tourFarm,
   Forum: tourForum,
   Library: tourLibrary,
-  Settings: tourSettings,
+  async 'My Farm and Settings'(phone, visit) {
+    for (const tour of [tourFarm, tourSettings, tourRescue]) await tour(phone, visit);
+  },
 };
 const DISPLAYS = [
   { language: 'fr', width: 360, fontScale: 1 },

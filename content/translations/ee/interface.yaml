@@ -190,6 +190,10 @@ packs.noSpace:
   fr: Il faut {{needed}} de place libre. Libérez encore {{lacking}}, puis réessayez.
   text: Ehiã teƒe ƒuƒlu {{needed}}. Gaɖe {{lacking}} ɖa, eye nàgadze agbagba.
   status: draft
+packs.cancelTitle:
+  fr: Supprimer ce qui est déjà reçu ?
+  text: Èdi be yeatutu nu si va xoxoa?
+  status: draft
 packs.deleteTitle:
   fr: Supprimer « {{title}} » du téléphone ?
   text: Èdi be yeatutu « {{title}} » le kaƒomɔa mea?

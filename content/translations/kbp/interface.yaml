@@ -190,6 +190,10 @@ packs.noSpace:
   fr: Il faut {{needed}} de place libre. Libérez encore {{lacking}}, puis réessayez.
   text: Pɩpɔzʋʋ lone {{needed}}. Sɔzɩ lone {{lacking}}, nɛ ŋtasɩ maɣzʋʋ.
   status: draft
+packs.cancelTitle:
+  fr: Supprimer ce qui est déjà reçu ?
+  text: Ŋsɔɔlaa se ŋhɩzɩ mbʋ ŋtɛm mʋʋ yɔ na ?
+  status: draft
 packs.deleteTitle:
   fr: Supprimer « {{title}} » du téléphone ?
   text: Ŋsɔɔlaa se ŋhɩzɩ « {{title}} » kaŋgalaafu taa na ?

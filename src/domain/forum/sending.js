@@ -1,4 +1,4 @@
-export const MAX_FAILURES = 3;
+const MAX_FAILURES = 3;
 
 /** The wait after a first and a second failure. */
 export const RETRY_DELAYS_MS = [5000, 30000];

@@ -1,4 +1,5 @@
 import { pickCoursePack, TOPICS } from '../packs/offer.js';
+import { courseInFrench, isForeign } from './lessonText.js';
 
 export const FIRST_AID_ID = 'first-aid';
 
@@ -9,10 +10,13 @@ export const listCourses = (installedPacks, language) =>
       pickCoursePack(installedPacks, topic, language) ??
       installedPacks.find((other) => other.kind === 'module' && other.topic === topic);
     if (!pack) return [];
-    const lessons = pack.content.modules.flatMap((module) =>
+    const content = isForeign(pack.language, language)
+      ? courseInFrench(pack.content)
+      : { ...pack.content, isDraft: pack.isDraft };
+    const lessons = content.modules.flatMap((module) =>
       module.lessons.map((lesson) => ({ ...lesson, topic, file: module.file })),
     );
-    return { ...pack.content, packId: pack.id, language: pack.language, lessons };
+    return { ...content, packId: pack.id, language: pack.language, lessons };
   });
 
 export const countPassed = (lessons, progress) =>
@@ -28,8 +32,13 @@ export function findNextStep({ courses, progress, place, attempts }) {
   const at = lessons.findIndex(({ id }) => id === place?.lessonId);
   const inHand = lessons[at];
   if (inHand && place.sentenceId) return { lesson: inHand, isQuiz: false };
-  if (inHand && (attempts[inHand.id] || !progress[inHand.id]?.completed))
-    return { lesson: inHand, isQuiz: true };
+  if (inHand && attempts[inHand.id]) return { lesson: inHand, isQuiz: true };
+
+  // Listening to a whole module leaves several quizzes to take.
+  const untested = lessons.find(
+    ({ id, file }) => file === inHand?.file && progress[id]?.isListened && !progress[id].completed,
+  );
+  if (untested) return { lesson: untested, isQuiz: true };
 
   const open = [...lessons.slice(at + 1), ...lessons.slice(0, at + 1)].filter(
     ({ id }) => !progress[id]?.completed,

@@ -1,6 +1,6 @@
 export const farmRoutes = [
   {
-    load: () => import('../../screens/Farm/index.js'),
+    area: 'Farm',
     slices: ['farm'],
     titles: {
       Farm: 'home.farm',

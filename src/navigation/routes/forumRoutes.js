@@ -1,6 +1,6 @@
 export const forumRoutes = [
   {
-    load: () => import('../../screens/Forum/index.js'),
+    area: 'Forum',
     slices: ['forum'],
     titles: {
       Forum: 'home.forum',

@@ -1,6 +1,6 @@
 export const gameRoutes = [
   {
-    load: () => import('../../screens/Games/index.js'),
+    area: 'Games',
     slices: ['games'],
     titles: {
       Games: 'home.games',

@@ -1,9 +1,7 @@
-import HomeScreen from '../../screens/Home/HomeScreen.jsx';
-
 export const homeRoutes = [
-  { screens: { HomeScreen }, slices: [], titles: { Home: null } },
+  { area: 'Home', slices: [], titles: { Home: null } },
   {
-    load: () => import('../../screens/Welcome/index.js'),
+    area: 'Welcome',
     slices: [],
     titles: { LanguageChoice: null, PackChoice: null, PackList: 'packs.title' },
   },

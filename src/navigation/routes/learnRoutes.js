@@ -1,5 +1,5 @@
 export const learnRoutes = {
-  load: () => import('../../screens/Learn/index.js'),
+  area: 'Learn',
   slices: [],
   titles: {
     Learn: 'home.learn',
@@ -18,7 +18,7 @@ export const learnRoutes = {
 
 // Removing a learner removes their game saves too, so that slice must be open.
 export const learnerRoutes = {
-  load: () => import('../../screens/Learn/learners/index.js'),
+  area: 'Learners',
   slices: ['games'],
   titles: { Learners: 'learners.title', LearnerForm: 'learners.formTitle' },
 };

@@ -1,6 +1,6 @@
 export const libraryRoutes = [
   {
-    load: () => import('../../screens/Library/index.js'),
+    area: 'Library',
     slices: [],
     titles: { Library: 'home.library', Document: 'library.type.pdf', Video: 'library.type.video' },
   },

@@ -1,9 +1,9 @@
-const load = () => import('../../screens/Settings/index.js');
+const area = 'Settings';
 
 export const settingsRoutes = [
-  { load, slices: [], titles: { Settings: 'home.settings', About: 'about.title' } },
+  { area, slices: [], titles: { Settings: 'home.settings', About: 'about.title' } },
   {
-    load,
+    area,
     slices: ['farm', 'games'],
     titles: { Backup: 'backup.title', Rescue: 'rescue.title', Erase: 'erase.title' },
   },

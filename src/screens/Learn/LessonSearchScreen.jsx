@@ -53,7 +53,7 @@ export default function LessonSearchScreen({ navigation }) {
       <CardList
         key={query}
         data={results}
-        initialNumToRender={4}
+
         renderItem={renderResult}
         ListEmptyComponent={renderNothing()}
       />

@@ -1,11 +1,12 @@
 import { resumeForum } from '../forum/resumeForum.js';
-import { resumeDownloads } from '../packs/packThunks.js';
+import { removeReplacedFiles, resumeDownloads } from '../packs/packThunks.js';
 import { connectionChanged } from './deviceSlice.js';
 
 /** Picks up waiting work at launch, at each change of connection, and on returning to the app. */
 export const watchDevice =
   () =>
   (dispatch, getState, { network, display }) => {
+    dispatch(removeReplacedFiles());
     let wasOnline;
     const stops = [
       network.watch((isOnline) => {

@@ -1,5 +1,5 @@
 import { FIRST_AID_ID } from '../../domain/learn/courses.js';
-import { lessonInFrench, listSentences } from '../../domain/learn/lessonText.js';
+import { isForeign, lessonInFrench, listSentences } from '../../domain/learn/lessonText.js';
 import { downloadPack, readPackJson } from '../packs/packThunks.js';
 import { speak } from '../playback/playbackThunks.js';
 import { finishListening, keepPlace } from '../progress/progressThunks.js';
@@ -13,20 +13,23 @@ export const readModuleOf = (lessonId) => async (dispatch, getState) => {
   const { language, lessons } = await dispatch(
     readPackJson(selectLessonOutlines(getState())[lessonId].file),
   );
-  return language === 'fr' || language === selectLanguage(getState())
-    ? lessons
-    : lessons.map(lessonInFrench);
+  return isForeign(language, selectLanguage(getState())) ? lessons.map(lessonInFrench) : lessons;
 };
 
 export const readLesson = (lessonId) => async (dispatch) =>
   (await dispatch(readModuleOf(lessonId))).find(({ id }) => id === lessonId);
 
-/** Fetches again the damaged files of a lesson's course, or of every course if none is named. */
+/**
+ * Fetches again the damaged files of a lesson's course, or of every course if none is named.
+ * Resolves with the shortfall if there is no room to.
+ */
 export const repairCourseOf = (lessonId) => async (dispatch, getState) => {
   const course = selectCourseOfLesson(getState(), lessonId);
   for (const { packId } of course ? [course] : selectCourses(getState())) {
-    await dispatch(downloadPack(packId, { shouldVerify: true }));
+    const shortfall = await dispatch(downloadPack(packId, { shouldVerify: true }));
+    if (shortfall) return shortfall;
   }
+  return null;
 };
 
 /**

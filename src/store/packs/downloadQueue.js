@@ -43,6 +43,7 @@ export function createDownloadQueue({ dispatch, getState }, services) {
     // Until the stored state has let go of a file, a kill would bring back a pack that needs it.
     await dispatch(retrySaving());
     await removeUnusedFiles(files, entries);
+    dispatch(packActions.filesTidied());
   }
 
   async function install(transfer, signal) {
@@ -59,7 +60,6 @@ export function createDownloadQueue({ dispatch, getState }, services) {
     dispatch(
       packActions.packInstalled({ ...entry, content, localPath: packPath(entry.manifest.name) }),
     );
-    shouldTidy = true;
   }
 
   /** How a transfer ends after an error, or null if another try may help. */

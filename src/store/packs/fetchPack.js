@@ -2,7 +2,7 @@ import { sumBy } from '../../utils/lists.js';
 import { PACKS_FOLDER } from '../persistence/storedFolders.js';
 import { DamagedFileError, packPath, partName, readManifest } from './packFiles.js';
 
-export const SILENCE_LIMIT_MS = 20000;
+const SILENCE_LIMIT_MS = 20000;
 
 export class SilentServerError extends Error {}
 

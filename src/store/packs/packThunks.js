@@ -75,6 +75,13 @@ export const cancelDownload = (id) => forgetFiles(packActions.transferCancelled(
 
 export const deletePack = (id) => forgetFiles(packActions.packDeleted(id));
 
+/** For launch: until then an open lesson may still be playing the files that an update replaced. */
+export const removeReplacedFiles =
+  () =>
+  (dispatch, getState, { downloadQueue }) => {
+    if (getState().packs.hasReplacedFiles) downloadQueue.freeSpace();
+  };
+
 export const resumeDownloads =
   () =>
   async (dispatch, getState, { downloadQueue }) => {

@@ -4,7 +4,13 @@ import { createSlice } from '@reduxjs/toolkit';
 // interrupted (by the network: it goes on when the connection returns) or failed.
 export const packsSlice = createSlice({
   name: 'packs',
-  initialState: { listed: [], filesUrl: null, installed: {}, transfers: [] },
+  initialState: {
+    listed: [],
+    filesUrl: null,
+    installed: {},
+    transfers: [],
+    hasReplacedFiles: false,
+  },
   reducers: {
     packsListed(state, { payload }) {
       state.listed = payload.packs;
@@ -28,7 +34,11 @@ export const packsSlice = createSlice({
     },
     packInstalled(state, { payload: pack }) {
       dropTransfer(state, pack.id);
+      state.hasReplacedFiles ||= pack.id in state.installed;
       state.installed[pack.id] = pack;
+    },
+    filesTidied(state) {
+      state.hasReplacedFiles = false;
     },
     packDeleted(state, { payload: id }) {
       dropTransfer(state, id);

@@ -120,7 +120,10 @@ export function createNarrator(audio, report) {
     });
 
   async function begin(current) {
-    opening ??= audio.open(onStatus);
+    opening ??= audio.open(onStatus).catch((error) => {
+      opening = undefined;
+      throw error;
+    });
     const [source] = await Promise.all([current.getSource(), opening.then(() => (isOpen = true))]);
     if (speech !== current) return;
     if (loadedPath !== current.path && (await load(source))) loadedPath = current.path;

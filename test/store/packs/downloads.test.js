@@ -13,6 +13,7 @@ import {
   downloadPack,
   pauseDownload,
   refreshPackList,
+  removeReplacedFiles,
   resumeDownloads,
 } from '../../../src/store/packs/packThunks.js';
 import { saveChange } from '../../../src/store/persistence/persistenceThunks.js';
@@ -157,9 +158,9 @@ test.each([
   },
 );
 
-test('an update fetches only what changed, then removes what it replaced', async () => {
+test('an update fetches only what changed, and keeps what it replaced until the next launch', async () => {
   const app = await setUp();
-  app.server.publish('rice', 1, [A, B]);
+  const first = app.server.publish('rice', 1, [A, B]);
   await app.download();
   const { names } = app.server.publish('rice', 2, [A, C]);
   await app.store.dispatch(refreshPackList());
@@ -168,6 +169,10 @@ test('an update fetches only what changed, then removes what it replaced', async
 
   await app.download();
   expect(app.server.requests).toEqual([names[0], names[2]]);
+  expect(await app.files()).toEqual(expect.arrayContaining(first.names));
+
+  app.store = await app.phone.launch();
+  await app.run(removeReplacedFiles());
   expect(await app.files()).toEqual(names.sort());
 });
 

@@ -134,6 +134,16 @@ test('a lesson left during a phone call does not come back after it', async () =
   expect(speaker.players[0].playing).toBe(false);
 });
 
+test('a player that fails to start is tried again', async () => {
+  const { playback, speak } = setUp();
+  jest.spyOn(audioService, 'open').mockRejectedValueOnce(new Error('No audio session'));
+  await speak('prompt');
+  expect(playback.hasFailed).toBe(true);
+  speak('prompt');
+  await pass(1);
+  expect(speaker.players[0].playing).toBe(true);
+});
+
 test('a track that ends a little before its last cue still finishes', async () => {
   const { speak } = setUp();
   speaker.duration = 11.5;

@@ -154,6 +154,13 @@ test('the next step goes from a lesson to its quiz, then on, then back to what w
   expect(selectNextStep(app.store.getState())).toBeNull();
 });
 
+test('after a whole module is heard, the next step is its first quiz', async () => {
+  const app = await setUp();
+  for (const { id } of [A, B, C, D]) app.do(finishListening(id));
+  app.takeQuiz(A, 10);
+  expect(selectNextStep(app.store.getState())).toMatchObject({ lesson: { id: 'b' }, isQuiz: true });
+});
+
 describe('review', () => {
   test('brings a question back after 2, 7 and 30 days, then lets it go', async () => {
     const app = await setUp();

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import AppText from '../../../components/AppText.jsx';
 import Button from '../../../components/Button.jsx';
 import CardList from '../../../components/CardList.jsx';
+import ContentTitle from '../../../components/ContentTitle.jsx';
 import { space } from '../../../constants/layout.js';
 import { selectCourse } from '../../../store/lessons/courseSelectors.js';
 import { selectProgress } from '../../../store/progress/progressSelectors.js';
+import NoCourses from '../NoCourses.jsx';
 import PassedBar from './PassedBar.jsx';
 import PathStep from './PathStep.jsx';
 
@@ -19,11 +20,9 @@ export default function CoursePathScreen({ navigation, route }) {
   const modules = course?.modules.filter(({ id }) => !moduleId || id === moduleId) ?? [];
   const next = modules.flatMap(({ lessons }) => lessons).find(({ id }) => !progress[id]?.completed);
 
-  const renderModule = ({ item: { title, lessons } }) => (
+  const renderModule = ({ item: { lessons, ...titles } }) => (
     <View style={styles.module}>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
+      <ContentTitle of={titles} role="heading" variant="title" />
       <PassedBar lessons={lessons} />
       <View>
         {lessons.map((lesson, at) => (
@@ -55,7 +54,14 @@ export default function CoursePathScreen({ navigation, route }) {
     </View>
   );
 
-  return <CardList data={modules} initialNumToRender={1} renderItem={renderModule} />;
+  return (
+    <CardList
+      data={modules}
+      initialNumToRender={1}
+      renderItem={renderModule}
+      ListEmptyComponent={NoCourses}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ module: { gap: space.sm, paddingBottom: space.md } });

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText.jsx';
+import ContentTitle from '../../../components/ContentTitle.jsx';
 import Icon from '../../../components/Icon.jsx';
 import IconDisc from '../../../components/IconDisc.jsx';
+import LanguageLabels from '../../../components/LanguageLabels.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Touchable from '../../../components/Touchable.jsx';
 import { colors } from '../../../constants/colors.js';
@@ -29,11 +30,10 @@ export default memo(function CourseSection({ course }) {
         style={styles.heading}
       >
         <IconDisc name={TOPIC_ICONS[topic]} ground={colors.forestLight} color={colors.lime} />
-        <AppText variant="title" style={styles.title}>
-          {course.title}
-        </AppText>
+        <ContentTitle of={course} variant="title" style={styles.title} />
         <Icon name="chevron-forward" color={colors.muted} />
       </Touchable>
+      <LanguageLabels isDraft={course.isDraft} />
       {course.language !== language && (
         <Notice
           icon="language"
@@ -47,14 +47,14 @@ export default memo(function CourseSection({ course }) {
         />
       )}
       <CompletionButton course={course} />
-      {course.modules.map(({ id, title, lessons }) => (
+      {course.modules.map(({ id, lessons, ...titles }) => (
         <PictureCard
           key={id}
           testID={`module-${id}`}
           picture={lessons[0].picture}
           onPress={() => navigation.navigate('CoursePath', { topic, moduleId: id })}
         >
-          <AppText variant="label">{title}</AppText>
+          <ContentTitle of={titles} />
           <PassedBar lessons={lessons} />
         </PictureCard>
       ))}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText.jsx';
+import ContentTitle from '../../../components/ContentTitle.jsx';
 import Icon from '../../../components/Icon.jsx';
 import Pill from '../../../components/Pill.jsx';
 import Row from '../../../components/Row.jsx';
@@ -41,7 +42,7 @@ export default function PathStep({
         onPress={onPress}
         style={[styles.card, isNext && styles.nextCard]}
       >
-        <AppText variant="label">{lesson.title}</AppText>
+        <ContentTitle of={lesson} />
         <Row shouldWrap style={styles.marks}>
           {isListened ? (
             <Pill tone="success" icon="headset" label={t('learn.listened')} />

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText.jsx';
+import ContentTitle from '../../../components/ContentTitle.jsx';
 import Icon from '../../../components/Icon.jsx';
-import InfoRow from '../../../components/InfoRow.jsx';
+import Row from '../../../components/Row.jsx';
 import Touchable from '../../../components/Touchable.jsx';
 import { colors } from '../../../constants/colors.js';
 import { space, target } from '../../../constants/layout.js';
@@ -25,9 +26,13 @@ export default function CardText({ card, player }) {
   return (
     <ScrollView style={styles.scroll} contentContainerStyle={styles.content} {...scroller}>
       {player.hasFailed && <LessonUnavailable lessonId={lesson.id} />}
-      <InfoRow icon={KIND_ICONS[card.kind] ?? 'book'} variant="label" color={colors.forestLight}>
-        {KIND_ICONS[card.kind] ? t(`learn.cardKind.${card.kind}`) : lesson.title}
-      </InfoRow>
+      <Row>
+        <Icon name={KIND_ICONS[card.kind] ?? 'book'} size={18} color={colors.forestLight} />
+        <ContentTitle
+          of={KIND_ICONS[card.kind] ? { title: t(`learn.cardKind.${card.kind}`) } : lesson}
+          color={colors.forestLight}
+        />
+      </Row>
       <LessonLabels lesson={lesson} voice={lesson.voice} />
       {card.sentences.map((line) => (
         <Touchable

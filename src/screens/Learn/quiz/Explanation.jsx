@@ -7,7 +7,7 @@ import { tones } from '../../../constants/colors.js';
 import { radius, space } from '../../../constants/layout.js';
 import LineText from '../LineText.jsx';
 
-export default function Explanation({ line, isRight, ...props }) {
+export default function Explanation({ line, isRight, isTranslated, ...props }) {
   const { t } = useTranslation();
   const { ground, ink } = isRight ? tones.success : tones.warning;
   return (
@@ -18,7 +18,7 @@ export default function Explanation({ line, isRight, ...props }) {
           {t(isRight ? 'quiz.right' : 'quiz.wrong')}
         </AppText>
       </Row>
-      <LineText line={line} />
+      <LineText line={line} isTranslated={isTranslated} />
     </View>
   );
 }

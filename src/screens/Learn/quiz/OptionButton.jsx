@@ -20,7 +20,15 @@ const VERDICTS = {
 };
 
 /** `verdict` is right or wrong once the question is answered, for the options that it concerns. */
-export default function OptionButton({ option, place, isChosen, isSpoken, verdict, ...props }) {
+export default function OptionButton({
+  option,
+  place,
+  isChosen,
+  isSpoken,
+  isTranslated,
+  verdict,
+  ...props
+}) {
   const { t } = useTranslation();
   const mark = MARKS[place];
   const name = option.picture?.alt ?? option.text;
@@ -43,7 +51,7 @@ export default function OptionButton({ option, place, isChosen, isSpoken, verdic
         {option.picture ? (
           <LessonPicture picture={option.picture} maxWidth={168} />
         ) : (
-          <LineText line={option} />
+          <LineText line={option} isTranslated={isTranslated} />
         )}
       </View>
       <Icon

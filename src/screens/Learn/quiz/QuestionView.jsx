@@ -30,6 +30,8 @@ export default function QuestionView({ lesson, question, seed, number, total, on
   const { prompt, explanation } = question.lines;
   const options = arrangeOptions(question, seed);
   const right = rightOption(question);
+  // A question that is all in French says so once, under its prompt.
+  const isTranslated = lesson.textLanguage !== 'fr' && !prompt.isFallback;
   const { scroller, track } = useFollowScroll(voice.lineId ?? (isAnswered ? explanation.id : null));
 
   const say = (...lines) => voice.say({ path: lesson.quizAudioPath, lines });
@@ -96,6 +98,7 @@ export default function QuestionView({ lesson, question, seed, number, total, on
           key={option.id}
           option={option}
           place={place}
+          isTranslated={isTranslated}
           isChosen={option === chosen}
           isSpoken={option.id === voice.lineId}
           verdict={judge(option)}
@@ -104,7 +107,12 @@ export default function QuestionView({ lesson, question, seed, number, total, on
         />
       ))}
       {isAnswered && (
-        <Explanation line={explanation} isRight={chosen === right} {...track(explanation.id)} />
+        <Explanation
+          line={explanation}
+          isTranslated={isTranslated}
+          isRight={chosen === right}
+          {...track(explanation.id)}
+        />
       )}
     </Screen>
   );
