@@ -19,6 +19,6 @@ export default function AppText({ variant = 'body', color, isCentered, style, ..
 
 const styles = StyleSheet.create({
   ...typeScale,
-  text: { color: colors.text, flexShrink: 1, maxWidth: '100%' },
+  text: { color: colors.text, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

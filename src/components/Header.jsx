@@ -8,7 +8,8 @@ import Icon from './Icon.jsx';
 import IconButton from './IconButton.jsx';
 import Row from './Row.jsx';
 
-export default function Header({ title, isOnline, onBack }) {
+/** With large text the title grows less than the rest, since it cannot be scrolled away. */
+export default function Header({ title, isOnline, isTextLarge, onBack }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -20,7 +21,12 @@ export default function Header({ title, isOnline, onBack }) {
         color={colors.lime}
         onPress={onBack}
       />
-      <AppText role="heading" variant="title" color={colors.lime} style={styles.title}>
+      <AppText
+        role="heading"
+        variant={isTextLarge ? 'tag' : 'title'}
+        color={colors.lime}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {!isOnline && (

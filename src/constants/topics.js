@@ -1,1 +1,1 @@
-export const TOPIC_ICONS = { rice: 'rice', cocoa: 'cocoa', market_gardening: 'nutrition' };
+export const TOPIC_ICONS = { rice: 'rice', cocoa: 'cocoa', market_gardening: 'tomato' };

@@ -8,6 +8,7 @@ import Loading from '../components/Loading.jsx';
 import Notice from '../components/Notice.jsx';
 import Screen from '../components/Screen.jsx';
 import { useIsOnline, useUnsavedChanges } from '../hooks/useDeviceState.js';
+import { useIsTextLarge } from '../hooks/useIsTextLarge.js';
 import CrashBoundary from './CrashBoundary.jsx';
 import ReadFailure from './ReadFailure.jsx';
 import { ROUTE_GROUPS } from './routeGroups.js';
@@ -19,6 +20,7 @@ export default function ScreenFrame({ navigation, route }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const isTextLarge = useIsTextLarge();
   const saving = useUnsavedChanges();
   const { screens, hasFailed, retry } = useScreenGroup(group);
   const titleKey = group.titles[route.name];
@@ -55,7 +57,12 @@ export default function ScreenFrame({ navigation, route }) {
       style={styles.frame}
     >
       {titleKey && (
-        <Header title={t(titleKey)} isOnline={isOnline} onBack={() => navigation.goBack()} />
+        <Header
+          title={t(titleKey)}
+          isOnline={isOnline}
+          isTextLarge={isTextLarge}
+          onBack={() => navigation.goBack()}
+        />
       )}
       <CrashBoundary renderFallback={renderCrash}>
         {content ?? (hasFailed ? <ReadFailure onRetry={retry} /> : <Loading />)}

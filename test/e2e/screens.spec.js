@@ -39,9 +39,9 @@ for (const [area, tour] of Object.entries(TOURS)) {
       phone.settings = { fontScale };
 
       async function visit(name) {
-        await phone.shoot(`${language}-${width}/${name}`);
         const faults = await findDisplayFaults(phone.page);
         if (fontScale === 1) faults.push(...(await findAccessFaults(phone.page)));
+        await phone.shoot(`${language}-${width}/${name}`);
         expect.soft(faults, name).toEqual([]);
       }
 

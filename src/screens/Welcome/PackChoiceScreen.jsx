@@ -4,11 +4,13 @@ import AppText from '../../components/AppText.jsx';
 import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
 import IconButton from '../../components/IconButton.jsx';
+import Logo from '../../components/Logo.jsx';
 import Notice from '../../components/Notice.jsx';
 import Row from '../../components/Row.jsx';
 import Screen from '../../components/Screen.jsx';
 import SpeakerButton from '../../components/SpeakerButton.jsx';
 import { colors } from '../../constants/colors.js';
+import { target } from '../../constants/layout.js';
 import { useLanguage } from '../../hooks/useLanguage.js';
 import { useSpokenPrompt } from '../../hooks/useSpokenPrompt.js';
 import { settingsChanged } from '../../store/settings/settingsSlice.js';
@@ -34,11 +36,12 @@ export default function PackChoiceScreen({ navigation }) {
           color={colors.lime}
           onPress={() => navigation.goBack()}
         />
-        <AppText role="heading" variant="title" color={colors.lime} isCentered>
-          {t('welcome.choosePacks')}
-        </AppText>
+        <Logo size={target.large} />
         <SpeakerButton {...prompt} />
       </Row>
+      <AppText role="heading" variant="title" color={colors.lime} isCentered>
+        {t('welcome.choosePacks')}
+      </AppText>
       <AppText color={colors.onDark} isCentered>
         {t('welcome.packsHint')}
       </AppText>

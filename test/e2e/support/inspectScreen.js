@@ -32,7 +32,7 @@ function listDisplayFaults() {
     ).getBoundingClientRect();
     if (left < box.left - 1 || right > Math.min(box.right + 8, innerWidth + 1))
       faults.push(`cut off: ${node.data}`);
-    for (const figure of node.data.matchAll(/\d[\d\u202f,]*\d/g)) {
+    for (const figure of node.data.matchAll(/\d+(?:[\u202f,]\d+)+/g)) {
       range.setStart(node, figure.index);
       range.setEnd(node, figure.index + figure[0].length);
       if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)

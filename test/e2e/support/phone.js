@@ -81,6 +81,15 @@ export async function createPhone(context, { appUrl, packsUrl }) {
 
     async download(id) {
       const card = phone.page.getByTestId(`pack-${id}`);
+      await expect(async () => {
+        // Lists draw only what is near the screen.
+        await phone.page
+          .getByTestId(/^pack-/)
+          .filter({ visible: true })
+          .last()
+          .scrollIntoViewIfNeeded();
+        await expect(card).toBeAttached({ timeout: 500 });
+      }).toPass({ timeout: 30000 });
       await card.getByRole('button', { name: phone.t('packs.download') }).click();
       await expect(card.getByText(phone.t('packs.ready'))).toBeVisible({ timeout: 120000 });
     },

@@ -21,19 +21,20 @@ export default function CardText({ card, player }) {
   const { lesson, sentences, position } = player;
   const current = sentences[position];
   const { scroller, track } = useFollowScroll(current.id);
+  const isFirstCard = card === lesson.cards[0];
   const isLastCard = card === lesson.cards.at(-1);
+  const heading = KIND_ICONS[card.kind] ? t(`learn.cardKind.${card.kind}`) : lesson.title;
+  // After the first card the labels give way to the sentences.
+  const labels = <LessonLabels lesson={lesson} voice={lesson.voice} />;
 
   return (
     <ScrollView style={styles.scroll} contentContainerStyle={styles.content} {...scroller}>
       {player.hasFailed && <LessonUnavailable lessonId={lesson.id} />}
       <Row>
         <Icon name={KIND_ICONS[card.kind] ?? 'book'} size={18} color={colors.forestLight} />
-        <ContentTitle
-          of={KIND_ICONS[card.kind] ? { title: t(`learn.cardKind.${card.kind}`) } : lesson}
-          color={colors.forestLight}
-        />
+        <ContentTitle of={isFirstCard ? lesson : { title: heading }} color={colors.forestLight} />
       </Row>
-      <LessonLabels lesson={lesson} voice={lesson.voice} />
+      {isFirstCard && labels}
       {card.sentences.map((line) => (
         <Touchable
           key={line.id}
@@ -47,6 +48,7 @@ export default function CardText({ card, player }) {
         </Touchable>
       ))}
       {card.kind === 'task' && <TaskCheck lessonId={lesson.id} />}
+      {!isFirstCard && labels}
       {isLastCard && (
         <AppText variant="caption" color={colors.muted}>
           {[

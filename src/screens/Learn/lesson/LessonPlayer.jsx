@@ -3,19 +3,19 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { colors } from '../../../constants/colors.js';
 import { radius, space } from '../../../constants/layout.js';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge.js';
 import { useLessonPlayer } from '../../../hooks/useLessonPlayer.js';
 import { finishListening } from '../../../store/progress/progressThunks.js';
 import LessonPicture from '../LessonPicture.jsx';
 import CardText from './CardText.jsx';
 import PlayerBar from './PlayerBar.jsx';
 
-// The picture stays in sight while the text scrolls beneath it.
-const PICTURE_SHARE_OF_HEIGHT = 0.37;
-
 export default function LessonPlayer({ lessons, start }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
+  // The picture stays in sight while the text scrolls beneath it.
+  const pictureHeight = height * (useIsTextLarge() ? 0.24 : 0.37);
   const player = useLessonPlayer(lessons, start);
   const { lesson, cardNumber } = player;
   const card = lesson.cards[cardNumber];
@@ -33,11 +33,7 @@ export default function LessonPlayer({ lessons, start }) {
             <View key={id} style={[styles.dot, at <= cardNumber && styles.reached]} />
           ))}
         </View>
-        <LessonPicture
-          isDescribed
-          picture={card.picture}
-          maxWidth={(height * PICTURE_SHARE_OF_HEIGHT * 4) / 3}
-        />
+        <LessonPicture isDescribed picture={card.picture} maxWidth={(pictureHeight * 4) / 3} />
       </View>
       <CardText key={`${lesson.id}/${card.id}`} card={card} player={player} />
       <PlayerBar player={player} onQuiz={lesson.quiz.length > 0 && takeQuiz} />
