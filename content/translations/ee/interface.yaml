@@ -82,6 +82,10 @@ trouble.readMessage:
   fr: Rien n’est effacé. Réessayez. Si cela continue, redémarrez le téléphone.
   text: Wometutu naneke o. Gadze agbagba. Ne egale nenema la, tsi kaƒomɔa eye nàgasii.
   status: draft
+trouble.damaged:
+  fr: Des données sont abîmées. Reprenez une copie, ou effacez tout.
+  text: Nyatakaka aɖewo gblẽ. Gbugbɔ copie aɖe xɔ, alo tutu wo katã.
+  status: draft
 trouble.unsaved:
   fr: Vos derniers changements ne sont pas enregistrés. Libérez de la place sur le téléphone.
   text: Womedzra wò tɔtrɔ mamlɛawo ɖo o. Na teƒe nanɔ kaƒomɔa me.
@@ -1386,6 +1390,14 @@ farm.problems.beforeBirth:
   fr: Ce jour est avant la naissance de l’animal.
   text: Ŋkeke sia do ŋgɔ na ŋkeke si dzi wodzi lã la.
   status: draft
+farm.problems.beforeEvents:
+  fr: Cet animal a déjà un événement après ce jour.
+  text: Nudzɔdzɔ aɖe le lã sia si xoxo le ŋkeke sia megbe.
+  status: draft
+farm.problems.afterExit:
+  fr: Cet animal est vendu ou mort avant ce jour.
+  text: Wodzra lã sia alo eku do ŋgɔ na ŋkeke sia.
+  status: draft
 farm.problems.notesOnly:
   fr: Cet animal est vendu ou mort. Choisissez « Note ».
   text: Wodzra lã sia alo eku. Tia « Ŋkuɖodzinya ».
@@ -1586,6 +1598,10 @@ backup.failed:
   fr: La copie n’a pas été faite. Libérez de la place ou choisissez un autre dossier.
   text: Womewɔ copie la o. Na teƒe nanɔ kaƒomɔa me alo tia dossier bubu.
   status: draft
+backup.damaged:
+  fr: Des données sont abîmées. Nuku ne peut pas en faire une copie.
+  text: Nyatakaka aɖewo gblẽ. Nuku mate ŋu awɔ woƒe copie o.
+  status: draft
 backup.restoreTitle:
   fr: Reprendre une copie
   text: Gbugbɔ copie xɔ
@@ -1697,6 +1713,10 @@ rescue.message:
 rescue.restore:
   fr: Reprendre la copie
   text: Gbugbɔ copie la xɔ
+  status: draft
+rescue.onlyDamaged:
+  fr: Elle remplacera seulement les données abîmées.
+  text: Axɔ ɖe nyatakaka siwo gblẽ la ko teƒe.
   status: draft
 rescue.unreadable:
   fr: Nuku n’arrive pas à la lire. Réessayez, ou reprenez un fichier dans Sauvegarde.

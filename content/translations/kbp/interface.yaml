@@ -82,6 +82,10 @@ trouble.readMessage:
   fr: Rien n’est effacé. Réessayez. Si cela continue, redémarrez le téléphone.
   text: Patahɩzɩ pʋyʋ. Tasɩ maɣzʋʋ. Yee pɩtasɩ mbʋ labʋ yɔ, la redémarrer kaŋgalaafu.
   status: draft
+trouble.damaged:
+  fr: Des données sont abîmées. Reprenez une copie, ou effacez tout.
+  text: Kiheyitu natʋyʋ wɛɛkaa. Kitina lɛɛzʋʋ, yaa hɩzɩ pɩ-tɩŋa.
+  status: draft
 trouble.unsaved:
   fr: Vos derniers changements ne sont pas enregistrés. Libérez de la place sur le téléphone.
   text: Pɔtɔtɔsɩ ña-wayɩ wayɩ ñɔɔzɩtʋ. La nɛ lone wɛɛ kaŋgalaafu taa.
@@ -1386,6 +1390,14 @@ farm.problems.beforeBirth:
   fr: Ce jour est avant la naissance de l’animal.
   text: Evemiye ɖɩnɛ ɖɩ-taa, patalʋlɩta kpɩnɛ.
   status: draft
+farm.problems.beforeEvents:
+  fr: Cet animal a déjà un événement après ce jour.
+  text: Evemiye ɖɩnɛ ɖɩ-wayɩ lɛ, kpɩnɛ ɖɩnɛ ɖɩwɛna événement.
+  status: draft
+farm.problems.afterExit:
+  fr: Cet animal est vendu ou mort avant ce jour.
+  text: Pʋcɔ nɛ evemiye ɖɩnɛ ɖɩtalɩ lɛ, pɛpɛdɩ kpɩnɛ ɖɩnɛ yaa ɖɩsɩba.
+  status: draft
 farm.problems.notesOnly:
   fr: Cet animal est vendu ou mort. Choisissez « Note ».
   text: Pɛpɛdɩ kpɩnɛ ɖɩnɛ yaa ɖɩsɩba. Lɩzɩ « Tɔm kɩmatʋ ».
@@ -1586,6 +1598,10 @@ backup.failed:
   fr: La copie n’a pas été faite. Libérez de la place ou choisissez un autre dossier.
   text: Patalabɩ lɛɛzʋʋ. La nɛ lone wɛɛ, yaa lɩzɩ dossier lɛɛkʋ.
   status: draft
+backup.damaged:
+  fr: Des données sont abîmées. Nuku ne peut pas en faire une copie.
+  text: Kiheyitu natʋyʋ wɛɛkaa. Nuku ɛɛpɩzɩɣ ɛla tɩ-lɛɛzʋʋ.
+  status: draft
 backup.restoreTitle:
   fr: Reprendre une copie
   text: Kitina lɛɛzʋʋ nabʋyʋ
@@ -1697,6 +1713,10 @@ rescue.message:
 rescue.restore:
   fr: Reprendre la copie
   text: Kitina lɛɛzʋʋ
+  status: draft
+rescue.onlyDamaged:
+  fr: Elle remplacera seulement les données abîmées.
+  text: Pɩkaɣ lɛɣzʋʋ kiheyitu ndʋ tɩwɛɛkaa yɔ ɖeke.
   status: draft
 rescue.unreadable:
   fr: Nuku n’arrive pas à la lire. Réessayez, ou reprenez un fichier dans Sauvegarde.
