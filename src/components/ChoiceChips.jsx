@@ -6,7 +6,7 @@ import Icon from './Icon.jsx';
 import Row from './Row.jsx';
 import Touchable from './Touchable.jsx';
 
-/** One choice among a few. An option is { value, label, icon, isDisabled }. */
+/** One choice among a few. An option is { value, label, icon }. */
 export default function ChoiceChips({ label, options, value, onChange }) {
   return (
     <Row shouldWrap role="radiogroup" aria-label={label}>
@@ -19,7 +19,6 @@ export default function ChoiceChips({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isChosen}
             aria-label={option.label}
-            isDisabled={option.isDisabled}
             onPress={() => onChange(option.value)}
             style={[styles.chip, isChosen && styles.chosen]}
           >

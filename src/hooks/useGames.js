@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
+import { DOUBLE_TAP_MS } from '../constants/timing.js';
 import { resumeSave } from '../domain/games/games.js';
 import { selectBestScore, selectSave } from '../store/games/gameSelectors.js';
 import { playMove, startGame } from '../store/games/gameThunks.js';
@@ -39,26 +40,44 @@ export function useSlot({ game, slot, scenario }) {
   };
 }
 
-/** The game in a slot. A move shows only once it is stored, so what was seen cannot be replayed. */
+/** Carries useGame's `isPausing` to the controls that make a move, which show it as disabled. */
+export const PauseContext = createContext(false);
+
+export const useIsPausing = () => useContext(PauseContext);
+
+/**
+ * The game in a slot. A move shows only once it is stored, so what was seen cannot be replayed.
+ * A pause follows, since the next page's button is under the finger that may tap twice.
+ */
 export function useGame({ game, slot, scenario }) {
   const store = useStore();
-  const isSaving = useRef(false);
+  const isLocked = useRef(false);
   const [hasFailed, setHasFailed] = useState(false);
-  const [state, setState] = useState(() => {
+  const [turn, setTurn] = useState(() => {
     const save = selectSave(store.getState(), game, slot);
-    return save && resumeSave(save, scenario);
+    return { state: save && resumeSave(save, scenario), isPausing: false };
   });
 
-  function play(move) {
-    if (isSaving.current) return;
-    isSaving.current = true;
-    store
-      .dispatch(playMove({ game, slot, scenario }, move))
-      .then(setState, () => setHasFailed(true))
-      .finally(() => {
-        isSaving.current = false;
-      });
-  }
+  const play = useCallback(
+    (move) => {
+      if (isLocked.current) return;
+      isLocked.current = true;
+      store.dispatch(playMove({ game, slot, scenario }, move)).then(
+        (state) => {
+          setTurn({ state, isPausing: true });
+          setTimeout(() => {
+            isLocked.current = false;
+            setTurn({ state, isPausing: false });
+          }, DOUBLE_TAP_MS);
+        },
+        () => {
+          isLocked.current = false;
+          setHasFailed(true);
+        },
+      );
+    },
+    [store, game, slot, scenario],
+  );
 
-  return { state, play, hasFailed, dismissFailure: () => setHasFailed(false) };
+  return { ...turn, play, hasFailed, dismissFailure: () => setHasFailed(false) };
 }

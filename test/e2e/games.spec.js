@@ -121,6 +121,27 @@ test('sowing needs the cash and a working disk, and overwriting a slot asks firs
   await expect(player.find('turn')).toContainText('300 000 F');
 });
 
+test('a double tap on Sow or Harvest skips no page', async ({ phone }) => {
+  const player = await startOffline(phone, 'simulation');
+  await player.tap('crop-maize');
+  await player.tap('inputs-low');
+  for (const [control, shown] of [
+    ['sow', 'weather'],
+    ['advance', 'balance'],
+  ]) {
+    // The second tap comes from within the page, the moment that the next button is there.
+    await player.find(control).evaluate(async (button, testId) => {
+      const find = (id) => document.querySelector(`[data-testid="${id}"]`);
+      button.click();
+      while (!find(testId)) await new Promise((resolve) => setTimeout(resolve));
+      find('advance').click();
+    }, shown);
+    await expect(player.find('advance')).toBeEnabled();
+    await player.find('advance').click({ trial: true });
+    await expect(player.find(shown)).toBeVisible();
+  }
+});
+
 test('the cooperative game compares each season alone and as a member, offline', async ({
   phone,
 }) => {

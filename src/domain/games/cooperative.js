@@ -67,7 +67,7 @@ function growAlone(scenario, state, crop) {
 }
 
 /** Starts from the lone farmer's account, so the field, weather and harvest cannot differ. */
-export function accountAsMember(terms, alone, { hasBonus, hasSaving }, isFirstSeason) {
+function accountAsMember(terms, alone, { hasBonus, hasSaving }, isFirstSeason) {
   const sales = addPercent(alone.sales, hasBonus ? terms.priceBonusPercent : 0);
   return {
     ...alone,

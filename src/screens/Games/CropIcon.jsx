@@ -6,11 +6,6 @@ const SIZE = 52;
 
 // Each drawing is a list of [fill, path] on a 32-unit grid.
 const DRAWINGS = {
-  maize: [
-    [colors.lime, 'M16 4c-4 0-5 9-4 19h8c1-10 0-19-4-19Z'],
-    ['none', 'M16 4v17M12.6 9h6.8M12 12.5h8M12 16h8'],
-    [colors.success, 'M16 28C9 27 10 20 6 14c6 1 10 7 10 14 0-7 4-13 10-14-4 6-3 13-10 14Z'],
-  ],
   pod: [
     [colors.success, 'M25 6C14 6 7 14 6 26c12 0 20-9 19-20Z'],
     [
@@ -21,10 +16,6 @@ const DRAWINGS = {
   bean: [
     [colors.card, 'M19 6c-5 0-4 5-6 7s-7 2-7 7c0 8 12 7 17 1 5-7 3-15-4-15Z'],
     [colors.forest, 'M14.3 10.5c5 3 0 9-4 4.1 2.5-1 3.3-1.6 4-4.1Z'],
-  ],
-  tomato: [
-    [colors.error, 'M16 10C3 6 2 26 16 26S29 6 16 10Z'],
-    [colors.success, 'M16 5v4l5-1-2.5 3 2 3-4.5-1.5-4.5 1.5 2-3L11 8l5 1Z'],
   ],
 };
 

@@ -1,14 +1,19 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.jsx';
-import Dialog from '../../components/Dialog.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
+import FailureDialog from '../../components/FailureDialog.jsx';
 import Screen from '../../components/Screen.jsx';
-import { useGame } from '../../hooks/useGames.js';
+import { PauseContext, useGame } from '../../hooks/useGames.js';
 import ScenarioGate from './ScenarioGate.jsx';
+
+// Memoised, so that the end of a pause redraws the controls alone.
+const Page = memo(function Page({ Turn, ...props }) {
+  return <Turn {...props} />;
+});
 
 function Play({ game, slot, scenario, Turn, onExit }) {
   const { t } = useTranslation();
-  const { state, play, hasFailed, dismissFailure } = useGame({ game, slot, scenario });
+  const { state, play, isPausing, hasFailed, dismissFailure } = useGame({ game, slot, scenario });
   if (!state) {
     return (
       <Screen>
@@ -22,22 +27,16 @@ function Play({ game, slot, scenario, Turn, onExit }) {
     );
   }
   return (
-    <>
-      <Turn scenario={scenario} state={state} play={play} onExit={onExit} />
-      <Dialog
-        isOpen={hasFailed}
-        title={t('games.turnNotSaved')}
-        message={t('common.saveFailed')}
-        onClose={dismissFailure}
-      >
-        <Button
-          variant="secondary"
-          icon="close"
-          label={t('common.close')}
-          onPress={dismissFailure}
+    <PauseContext value={isPausing}>
+      <Page Turn={Turn} scenario={scenario} state={state} play={play} onExit={onExit} />
+      {hasFailed && (
+        <FailureDialog
+          title={t('games.turnNotSaved')}
+          cause={t('common.saveFailed')}
+          onClose={dismissFailure}
         />
-      </Dialog>
-    </>
+      )}
+    </PauseContext>
   );
 }
 

@@ -4,8 +4,16 @@ import { buildStatement } from '../../../src/domain/games/statement.js';
 /** Plays the games on a phone, in any language. `onPage` is called with each page's name. */
 export function createPlayer(phone) {
   const find = (testId) => phone.page.getByTestId(testId).filter({ visible: true });
-  const tap = (testId) => find(testId).click();
   const openCrops = () => find(/^crop-/).and(phone.page.locator(':enabled'));
+
+  async function tap(testId) {
+    // click() waits too, but its slowing retries would double the pause after each move.
+    await phone.page.waitForFunction(
+      (control) => !control.disabled || !control.isConnected,
+      await find(testId).elementHandle(),
+    );
+    await find(testId).click();
+  }
 
   async function pass(locator, name, onPage) {
     await expect(locator).toBeVisible();

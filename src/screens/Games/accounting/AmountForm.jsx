@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button.jsx';
 import ChoiceChips from '../../../components/ChoiceChips.jsx';
 import Field from '../../../components/Field.jsx';
 import TextField from '../../../components/TextField.jsx';
 import { parseFrancs } from '../../../utils/parseNumbers.js';
 import { describeNet } from '../figures.js';
+import MoveButton from '../MoveButton.jsx';
 
 /** Asks for an amount. A number pad has no minus, so `hasSign` adds the choice of profit or loss. */
 export default function AmountForm({ hasSign, onAnswer }) {
@@ -48,7 +48,12 @@ export default function AmountForm({ hasSign, onAnswer }) {
         onChangeText={setText}
         onSubmitEditing={check}
       />
-      <Button testID="check" icon="checkmark" label={t('games.accounting.check')} onPress={check} />
+      <MoveButton
+        testID="check"
+        icon="checkmark"
+        label={t('games.accounting.check')}
+        onPress={check}
+      />
     </>
   );
 }

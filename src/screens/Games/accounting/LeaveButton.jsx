@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Button from '../../../components/Button.jsx';
 import ConfirmDialog from '../../../components/ConfirmDialog.jsx';
+import MoveButton from '../MoveButton.jsx';
 
 export default function LeaveButton({ onLeave }) {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
-      <Button
+      <MoveButton
         testID="leave"
         variant="secondary"
         icon="exit-outline"

@@ -5,6 +5,7 @@ import InfoRow from '../../../components/InfoRow.jsx';
 import Notice from '../../../components/Notice.jsx';
 import { bestPercent, countPassed, isPassed } from '../../../domain/games/accounting.js';
 import { GAMES } from '../../../domain/games/games.js';
+import { useIsPausing } from '../../../hooks/useGames.js';
 import { formatPercent } from '../../../utils/formatNumbers.js';
 import { describePass } from '../figures.js';
 import ScoreBanner from '../ScoreBanner.jsx';
@@ -13,6 +14,7 @@ import TurnPage from '../TurnPage.jsx';
 
 export default function LevelsView({ scenario, state, play }) {
   const { t } = useTranslation();
+  const isPausing = useIsPausing();
   const { passed, total } = countPassed(scenario, state);
   const isWon = passed === total;
   const banner = isWon ? (
@@ -44,6 +46,7 @@ export default function LevelsView({ scenario, state, play }) {
         icon="book"
         title={exercise.title}
         pill={isTried && describePass(t, isPassed(scenario, state, exercise))}
+        isDisabled={isPausing}
         onPress={() => play({ type: 'begin', exerciseId: exercise.id })}
       >
         <InfoRow icon="podium" variant="label">

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.jsx';
-import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/Notice.jsx';
 import { formatPercent } from '../../../utils/formatNumbers.js';
 import Figure from '../Figure.jsx';
 import { describePass } from '../figures.js';
+import MoveButton from '../MoveButton.jsx';
 import TurnPage from '../TurnPage.jsx';
 import Statement from './Statement.jsx';
 
@@ -30,7 +30,7 @@ export default function ResultView({ scenario, state, play, attempt }) {
       </Figure>
       <Statement exercise={exercise} answers={state.attempt.answers} />
       <Notice icon="bulb" message={exercise.conclusion} />
-      <Button
+      <MoveButton
         variant="secondary"
         icon="refresh"
         label={t('games.accounting.again')}

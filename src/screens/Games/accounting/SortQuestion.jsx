@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.jsx';
-import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import InfoRow from '../../../components/InfoRow.jsx';
 import { listKinds } from '../../../domain/games/statement.js';
 import { formatFrancs } from '../../../utils/formatNumbers.js';
 import Figure from '../Figure.jsx';
 import { KIND_ICONS } from '../figures.js';
+import MoveButton from '../MoveButton.jsx';
 import Feedback from './Feedback.jsx';
 
 export default function SortQuestion({ exercise, question, answer, onAnswer }) {
@@ -27,7 +27,7 @@ export default function SortQuestion({ exercise, question, answer, onAnswer }) {
       ) : (
         <>
           {listKinds(exercise).map((kind) => (
-            <Button
+            <MoveButton
               key={kind}
               testID={`kind-${kind}`}
               isLarge

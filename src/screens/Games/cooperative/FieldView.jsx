@@ -3,12 +3,14 @@ import AppText from '../../../components/AppText.jsx';
 import Notice from '../../../components/Notice.jsx';
 import { seasonAt } from '../../../domain/games/cooperative.js';
 import { drawSky, isRisky } from '../../../domain/games/season.js';
+import { useIsPausing } from '../../../hooks/useGames.js';
 import CropCard from '../CropCard.jsx';
 import { formatArea } from '../figures.js';
 import TurnPage from '../TurnPage.jsx';
 
 export default function FieldView({ scenario, state, play, banner }) {
   const { t } = useTranslation();
+  const isPausing = useIsPausing();
   const { story, areaHa } = seasonAt(scenario, state.history.length);
   const { forecast } = drawSky(scenario, state.seed, state.history.length);
   return (
@@ -27,6 +29,7 @@ export default function FieldView({ scenario, state, play, banner }) {
           key={crop.id}
           crop={crop}
           isAtRisk={isRisky(scenario, crop, forecast)}
+          isDisabled={isPausing}
           onPress={() => play({ type: 'sow', cropId: crop.id })}
         />
       ))}

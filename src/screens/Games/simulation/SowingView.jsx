@@ -23,6 +23,7 @@ import { formatFrancs } from '../../../utils/formatNumbers.js';
 import CropIcon from '../CropIcon.jsx';
 import { formatArea, signedFrancs } from '../figures.js';
 import LedgerRow from '../LedgerRow.jsx';
+import MoveButton from '../MoveButton.jsx';
 import OptionCard from '../OptionCard.jsx';
 
 export default function SowingView({ scenario, state, play, banner, crop, onChangeCrop }) {
@@ -72,7 +73,7 @@ export default function SowingView({ scenario, state, play, banner, crop, onChan
       ) : (
         <InfoRow icon="arrow-up">{t('games.simulation.chooseInputs')}</InfoRow>
       )}
-      <Button
+      <MoveButton
         testID="sow"
         isLarge
         icon="leaf"
