@@ -65,10 +65,10 @@ const SAVES = {
   ],
   sheep: saveNamed('sheep', 'tag', 'sheepEvents', eventsOfSheep),
   // The event's own changes come last, so that they win over a relabelling of its old self.
-  sheepEvents: (farm, after, newTag) => [
-    ...followExit(farm, { before: farm.sheepEvents[after.id], after }, newTag),
-    ...putSource(farm, 'sheepEvents')(after),
-  ],
+  sheepEvents(farm, after, newTag) {
+    const followed = followExit(farm, { before: farm.sheepEvents[after.id], after }, newTag);
+    return [...followed, ...putSource(applyChanges(farm, followed), 'sheepEvents')(after)];
+  },
   transactions: (farm, transaction) => [put('transactions', transaction)],
 };
 

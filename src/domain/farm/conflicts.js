@@ -1,5 +1,11 @@
 import { isHarvest } from './crops.js';
-import { isEventAllowed, isNewTagNeeded, isTagTaken, listPossibleMothers } from './flock.js';
+import {
+  isEventAllowed,
+  isExit,
+  isNewTagNeeded,
+  isTagTaken,
+  listPossibleMothers,
+} from './flock.js';
 import { listWhere } from './tables.js';
 
 const isBefore = (day, other) => Boolean(day && other) && day < other;
@@ -26,11 +32,20 @@ function checkSheep(farm, sheep) {
   ];
 }
 
+const isAfterExit = (event, exit) =>
+  isExit(exit) && event.type !== 'other' && isBefore(exit.date, event.date);
+
 function checkEvent(farm, event, newTag) {
   const sheep = farm.sheep[event.sheepId];
   const before = farm.sheepEvents[event.id];
+  const isAllowed = isEventAllowed(sheep, event.type, before);
+  const others = listWhere(farm.sheepEvents, 'sheepId', sheep.id).filter(
+    ({ id }) => id !== event.id,
+  );
   return [
-    ['type', 'notesOnly', !isEventAllowed(sheep, event.type, before)],
+    ['type', 'notesOnly', !isAllowed],
+    ['date', 'beforeEvents', isAllowed && others.some((other) => isAfterExit(other, event))],
+    ['date', 'afterExit', isAllowed && others.some((other) => isAfterExit(event, other))],
     ['date', 'beforeBirth', isBefore(event.date, sheep.birthDate)],
     ['newTag', 'tagTaken', isTagClash(farm.sheep, { before, after: event }, newTag)],
   ];

@@ -128,3 +128,11 @@ test('a full book refuses new records and still takes corrections', () => {
   expect(book.save('activities', 'work', { ...WEEDING, costFcfa: '' })).toEqual({});
   expect(book.save('plots', 'plot', { name: 'Rizière' })).toEqual({});
 });
+
+test('a sale corrected to a vaccination books its cost under the new tag', () => {
+  const book = openSmallFarm();
+  book.save('sheepEvents', 'event', { parentId: 'ewe', type: 'sale', amountFcfa: '500' });
+  book.save('sheep', 'other', { tag: 'T-01', sex: 'M' });
+  book.save('sheepEvents', 'event', { type: 'vaccination', newTag: 'T-09' });
+  expect(book.transactions()).toMatchObject([{ kind: 'expense', label: 'T-09' }]);
+});

@@ -95,3 +95,19 @@ test('a form shows only the fields that its type needs', () => {
     { name: 'notes', isOptional: true, maxLength: 200 },
   ]);
 });
+
+test.each(['sale', 'death'])('only notes are dated after a %s', (type) => {
+  const book = openSmallFarm();
+  const save = (id, typed) => book.save('sheepEvents', id, { parentId: 'ewe', ...typed });
+  save('weighing', { type: 'weighing', weightKg: '20', date: '2027-03-10' });
+  save('note', { type: 'other', notes: 'Boite', date: TODAY });
+  const exit = { type, amountFcfa: '50000' };
+
+  expect(save('exit', { ...exit, date: '2027-03-09' })).toEqual({ date: 'beforeEvents' });
+  expect(save('exit', { ...exit, date: '2027-03-12' })).toEqual({});
+  expect(save('exit', { date: '2027-03-10' })).toEqual({});
+  expect(save('weighing', { date: '2027-03-11' })).toEqual({ date: 'afterExit' });
+  expect(save('weighing', { weightKg: '21' })).toEqual({});
+  expect(save('note', { date: '2027-03-14' })).toEqual({});
+  expect(save('exit', { date: TODAY })).toEqual({});
+});
