@@ -9,7 +9,7 @@ import { useServices } from './useServices.js';
 const writeCopy = async (store) =>
   store.dispatch((await import('../store/backup/automaticCopy.js')).writeCopy());
 
-/** Starts the automatic copy, and finds the one left behind if the database has vanished. */
+/** Starts the automatic copy, and finds one to offer if the database has vanished or is damaged. */
 export function useAutomaticCopy() {
   const store = useStore();
   const { backupFiles, display } = useServices();
@@ -24,7 +24,7 @@ export function useAutomaticCopy() {
   useFocusEffect(
     useCallback(() => {
       store.dispatch(findRescue()).then(
-        (path) => setHasRescue(Boolean(path)),
+        (copy) => setHasRescue(Boolean(copy)),
         () => setHasRescue(false),
       );
     }, [store]),

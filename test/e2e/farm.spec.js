@@ -2,6 +2,7 @@ import { createSampleFarm } from '../../dev/sampleFarm.js';
 import { LEARNING, sampleBackup } from '../support/sampleBackup.js';
 import { farmerOn } from './support/farmer.js';
 import { test as base, expect } from './support/fixtures.js';
+import { SHEET } from './support/library.js';
 
 async function startAt(phone, instant, options) {
   await phone.context.clock.setSystemTime(new Date(instant));
@@ -143,6 +144,32 @@ test('the summary nets a month, and filters by category', async ({ phone, farmer
   await expect(farmer.entries()).toHaveText([/15\/03\/2027/]);
   await farmer.add('transactions', { kind: 'income', amountFcfa: '700' });
   await expect(farmer.entries().first()).toContainText('+700 F');
+});
+
+test('a manual transaction is edited, then deleted, for good', async ({ phone, farmer }) => {
+  await farmer.open('finances');
+  await farmer.add('transactions', { kind: 'income', amountFcfa: '9000', label: 'Gombo' });
+  await farmer.add('transactions', { kind: 'income', amountFcfa: '2500', label: 'Houe' });
+  await farmer.card('Houe').click();
+  await farmer.save({
+    kind: 'expense',
+    category: 'transport',
+    amountFcfa: '3000',
+    label: 'Taxi',
+    date: '2027-04-02',
+  });
+  await expect(farmer.total('net')).toHaveText('+6 000 F');
+
+  await phone.open();
+  await farmer.open('finances');
+  await expect(farmer.entries()).toHaveText([/Gombo/, /Taxi.*02\/04\/2027−3\s000\sF/]);
+  await farmer.card('Taxi').click();
+  await farmer.remove();
+  await expect(farmer.total('net')).toHaveText('+9 000 F');
+
+  await phone.open();
+  await farmer.open('finances');
+  await expect(farmer.entries()).toHaveText([/Gombo/]);
 });
 
 test('numbers are read as people type them, and saving again changes nothing', async ({
@@ -354,6 +381,66 @@ test('the automatic copy is offered when the database has vanished', async ({ ph
   await expect(phone.button('Voir la copie')).toHaveCount(0);
   await farmer.open('finances');
   await expect(farmer.total('income')).toHaveText('+60 000 F');
+});
+
+test('a lost row leads from My Farm to the phone’s own copy', async ({ phone, farmer }) => {
+  await sellFirstEwe(farmer);
+  await farmer.leave();
+  await farmer.loseRow('farm/sheep');
+  await phone.tap('Ma ferme');
+  await expect(phone.text('Des données sont abîmées')).toBeVisible();
+  await phone.tap('Voir la copie');
+  await phone.tap('Reprendre la copie');
+  await expect(farmer.dialog()).toContainText('seulement les données abîmées');
+  await farmer.answer('rescue.restore');
+  await phone.tap('Aller à l’accueil');
+  await farmer.open('finances');
+  await expect(farmer.entries()).toHaveText([/Animal T-01.*\+60\s000\sF/]);
+});
+
+test('a lost row can be erased, while a failed read only offers Retry', async ({
+  phone,
+  farmer,
+}) => {
+  await sellFirstEwe(farmer);
+  await farmer.loseRow('farm/sheep');
+  await phone.button('Ma ferme').waitFor();
+  await phone.setFaults({ failedReads: 99 });
+  await phone.tap('Ma ferme');
+  await expect(phone.text('Rien n’est effacé')).toBeVisible();
+  await expect(phone.button('Tout effacer')).toHaveCount(0);
+
+  await phone.setFaults({ failedReads: 0 });
+  await phone.tap('Réessayer');
+  await phone.tap('Sauvegarde');
+  await expect(phone.button('Choisir un fichier')).toBeVisible();
+  await phone.back();
+  await phone.tap('Tout effacer');
+  await expect(phone.text('Nuku ne peut pas en faire une copie')).toBeVisible();
+  await phone.page.getByRole('textbox').fill('EFFACER');
+  await phone.tap('Effacer pour toujours');
+  await phone.tap('Aller à l’accueil');
+  await farmer.open('sheep');
+  await expect(phone.button('Ajouter le premier animal')).toBeVisible();
+});
+
+test('Settings counts only the updates that its pack list shows', async ({ phone, packServer }) => {
+  await phone.start({ packs: ['games-fr'] });
+  await phone.tap(phone.t('home.library'));
+  await phone.download(SHEET);
+
+  const list = await (await fetch(`${packServer.url}/listPacks?audio=opus`)).json();
+  const checksum = '0'.repeat(64);
+  const packs = list.packs.map((pack) => ({
+    ...pack,
+    version: pack.version + 1,
+    checksum,
+    manifest: { ...pack.manifest, name: `${checksum}.json` },
+  }));
+  packServer.intercept = (request, response) => response.json({ ...list, packs });
+  await phone.open();
+  await phone.tap('Réglages');
+  await expect(phone.page.getByTestId('settings-PackList')).toContainText('1 mise à jour');
 });
 
 test('long lists draw only the rows near the screen, and Settings counts their space', async ({

@@ -1,10 +1,14 @@
-const area = 'Settings';
-
 export const settingsRoutes = [
-  { area, slices: [], titles: { Settings: 'home.settings', About: 'about.title' } },
   {
-    area,
-    slices: ['farm', 'games'],
-    titles: { Backup: 'backup.title', Rescue: 'rescue.title', Erase: 'erase.title' },
+    area: 'Settings',
+    // Backup, Rescue and Erase read the slices themselves, as they must open when one is damaged.
+    slices: [],
+    titles: {
+      Settings: 'home.settings',
+      About: 'about.title',
+      Backup: 'backup.title',
+      Rescue: 'rescue.title',
+      Erase: 'erase.title',
+    },
   },
 ];

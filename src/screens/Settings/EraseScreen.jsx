@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import InfoRow from '../../components/InfoRow.jsx';
+import Loading from '../../components/Loading.jsx';
 import Notice from '../../components/Notice.jsx';
 import Screen from '../../components/Screen.jsx';
 import TextField from '../../components/TextField.jsx';
@@ -18,7 +19,7 @@ const WORD = 'EFFACER';
 export default function EraseScreen() {
   const { t } = useTranslation();
   const { eraseLocalData } = useBackup();
-  const counts = useLocalContents();
+  const { counts, isLoading, hasFailed, retry } = useLocalContents();
   const [typed, setTyped] = useState('');
   const [outcome, setOutcome] = useState(null);
 
@@ -28,6 +29,19 @@ export default function EraseScreen() {
       () => setOutcome('failed'),
     );
 
+  if (isLoading) return <Loading />;
+  if (hasFailed) {
+    return (
+      <Screen>
+        <Notice
+          tone="error"
+          title={t('trouble.readTitle')}
+          message={t('trouble.readMessage')}
+          action={{ icon: 'refresh', label: t('common.retry'), onPress: retry }}
+        />
+      </Screen>
+    );
+  }
   if (outcome === 'erased') return <Finished title={t('erase.done')} message={t('erase.kept')} />;
   return (
     <Screen>

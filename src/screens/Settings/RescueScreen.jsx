@@ -11,7 +11,7 @@ import { formatInstant } from '../../utils/dates.js';
 import Finished from './Finished.jsx';
 import RestoreDialog from './RestoreDialog.jsx';
 
-/** Offers the automatic copy that a vanished database left behind. */
+/** Offers the automatic copy when the database has vanished or is damaged. */
 export default function RescueScreen({ navigation }) {
   const { t } = useTranslation();
   const { readRescue, discardRescue } = useBackup();

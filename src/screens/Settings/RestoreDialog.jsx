@@ -14,12 +14,18 @@ export default function RestoreDialog({ backup, onRestored, onClose }) {
       isOpen
       title={t('backup.confirmTitle')}
       message={t('backup.holds', { instant: formatInstant(backup.exportedAt) })}
-      confirm={{ icon: 'swap-horizontal', label: t('backup.replace') }}
+      confirm={{
+        icon: 'swap-horizontal',
+        label: t(backup.isOwn ? 'rescue.restore' : 'backup.replace'),
+      }}
       onConfirm={() => restoreBackup(backup).then(onRestored)}
       onClose={onClose}
     >
       <ContentsList counts={countContents(backup.slices)} />
-      <Notice tone="warning" message={t('backup.replaceWarning')} />
+      <Notice
+        tone="warning"
+        message={t(backup.isOwn ? 'rescue.onlyDamaged' : 'backup.replaceWarning')}
+      />
     </ConfirmDialog>
   );
 }

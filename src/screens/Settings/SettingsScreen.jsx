@@ -7,6 +7,7 @@ import Notice from '../../components/Notice.jsx';
 import Screen from '../../components/Screen.jsx';
 import { colors } from '../../constants/colors.js';
 import { LANGUAGE_NAMES } from '../../constants/languages.js';
+import { listOfferedPacks } from '../../domain/packs/offer.js';
 import { useLanguage } from '../../hooks/useLanguage.js';
 import { usePackList } from '../../hooks/usePacks.js';
 import StorageCard from './StorageCard.jsx';
@@ -16,7 +17,8 @@ const LANGUAGES = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ valu
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { language, isDraft, chooseLanguage } = useLanguage();
-  const count = usePackList().packs.filter(({ status }) => status === 'update_available').length;
+  const packs = listOfferedPacks(usePackList().packs, language);
+  const count = packs.filter(({ status }) => status === 'update_available').length;
   const updates = count > 0 && {
     tone: 'warning',
     icon: 'arrow-down-circle',

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { hasContents } from '../../domain/backup/contents.js';
 import { saveChange } from '../persistence/persistenceThunks.js';
 import { settingsChanged } from '../settings/settingsSlice.js';
-import { composeBackup, parseBackup } from './backupText.js';
+import { composeBackup, openForReplacing, parseBackup } from './backupText.js';
 import { copyPath, findRescue, listCopies, UNFINISHED_COPY } from './copyFiles.js';
 
 const turns = new WeakMap();
@@ -34,12 +34,13 @@ export const writeCopy =
       }),
     );
 
-/** The path of the copy that a vanished database left, with its checked contents or its `problem`. */
+/** The copy on offer, with its checked contents or its `problem`. */
 export const readRescue =
   () =>
   async (dispatch, getState, { files }) => {
-    const path = await dispatch(findRescue());
-    return { path, ...parseBackup(await files.readText(path)) };
+    await dispatch(openForReplacing());
+    const { path, isOwn } = await dispatch(findRescue());
+    return { path, isOwn, ...parseBackup(await files.readText(path)) };
   };
 
 export const discardRescue =

@@ -8,10 +8,9 @@ import {
   slicesReplaced,
 } from '../persistence/persistenceThunks.js';
 import { PACKS_FOLDER, PERSONAL_FOLDER } from '../persistence/storedFolders.js';
-import { STORED_SLICES } from '../persistence/storedSlices.js';
 import { sumBy } from '../../utils/lists.js';
 import { betweenCopies, discardRescue, writeCopy } from './automaticCopy.js';
-import { composeBackup, parseBackup } from './backupText.js';
+import { composeBackup, openForReplacing, parseBackup } from './backupText.js';
 
 /** Gives the file's name, or null if the user chose no folder. */
 export const exportBackup =
@@ -42,12 +41,27 @@ export const pickBackup =
     }
   };
 
-/** A backup with a `path` is the automatic copy, which gives way to one of the new database's own. */
-export const restoreBackup =
-  ({ slices, path }) =>
+const pickSlices = (slices, names) => Object.fromEntries(names.map((name) => [name, slices[name]]));
+
+/** One write saves `action` and gives each damaged slice its state in `slices`, or an empty one. */
+const saveOverDamage =
+  (action, damaged, slices = {}) =>
   async (dispatch) => {
-    await dispatch(openSlices(BACKUP_SLICES));
-    await dispatch(saveChange(slicesReplaced(slices)));
+    await dispatch(saveChange(action, pickSlices(slices, damaged)));
+    // They are stored either way, and a screen that cannot read one offers Retry.
+    await dispatch(openSlices(damaged)).catch(() => {});
+  };
+
+/**
+ * A backup with a `path` is the automatic copy, which gives way to a new one. The database's own
+ * copy replaces only what is damaged, since the rest is at least as recent on the phone.
+ */
+export const restoreBackup =
+  ({ slices, path, isOwn }) =>
+  async (dispatch) => {
+    const damaged = await dispatch(openForReplacing());
+    const sound = isOwn ? [] : BACKUP_SLICES.filter((name) => !damaged.includes(name));
+    await dispatch(saveOverDamage(slicesReplaced(pickSlices(slices, sound)), damaged, slices));
     if (!path) return;
     // The data is back either way; on a failure the copy merely stays on offer.
     await dispatch(writeCopy())
@@ -61,10 +75,10 @@ export const eraseLocalData =
   (dispatch, getState, { files, backupFiles }) =>
     dispatch(
       betweenCopies(async () => {
-        await dispatch(openSlices(Object.keys(STORED_SLICES)));
+        const damaged = await dispatch(openForReplacing());
         await files.removeFolder(PERSONAL_FOLDER);
         await backupFiles.clearStaged();
-        await dispatch(saveChange(localDataErased()));
+        await dispatch(saveOverDamage(localDataErased(), damaged));
         // A save resolves before the rows that it replaced are removed; the next one waits for them.
         await dispatch(retrySaving());
       }),

@@ -1,3 +1,4 @@
+import { selectHasDamage } from '../persistence/damage.js';
 import { PERSONAL_FOLDER } from '../persistence/storedFolders.js';
 
 // Android deletes AsyncStorage's database when it once fails to open, so a backup is kept in the
@@ -24,6 +25,6 @@ export const listCopies =
       }))
       .sort((a, b) => b.serial - a.serial);
 
-/** The path of the copy that a vanished database left, if there is one. */
-export const findRescue = () => async (dispatch) =>
-  (await dispatch(listCopies())).find(({ isOwn }) => !isOwn)?.path;
+/** The copy to offer, if any: a vanished database's, or this one's own once damage has been found. */
+export const findRescue = () => async (dispatch, getState) =>
+  (await dispatch(listCopies())).find(({ isOwn }) => !isOwn || selectHasDamage(getState()));

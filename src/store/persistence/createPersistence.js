@@ -1,8 +1,15 @@
 import { FLUSH, persistReducer } from 'redux-persist';
 import { mapValues } from '../../utils/lists.js';
+import { DamageError, damageSlice, readFailed } from './damage.js';
 import { createGuardedStorage } from './guardedStorage.js';
 import { selectIsOpen, slicesReplaced } from './persistenceThunks.js';
 import { sliceVersion, STORED_SLICES, upgradeSlice } from './storedSlices.js';
+
+const toStored = (state, name) => ({
+  ...STORED_SLICES[name].slice.getInitialState(),
+  ...state,
+  _persist: { version: sliceVersion(STORED_SLICES[name]), rehydrated: true },
+});
 
 /**
  * Joins redux-persist to the guarded storage. redux-persist treats a failed or slow read as an
@@ -56,10 +63,13 @@ export function createPersistence(keyValueStorage, onWriteResult) {
   function open(name, store) {
     openings[name] ??= read(name, store).catch((error) => {
       delete openings[name];
+      store.dispatch(readFailed({ name, isDamaged: error instanceof DamageError }));
       throw error;
     });
     return openings[name];
   }
 
-  return { reducers, middleware, open, flush: storage.flush };
+  const flush = (replacements = {}) => storage.flush(mapValues(replacements, toStored));
+
+  return { reducers: { ...reducers, damage: damageSlice.reducer }, middleware, open, flush };
 }

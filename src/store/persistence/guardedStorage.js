@@ -10,7 +10,7 @@ const sliceKeys = (name, fields = {}) =>
 /**
  * redux-persist's storage engine, over AsyncStorage. Changed rows are written under new keys, then
  * one write of the index switches every slice to them, so a kill leaves the old state or the new.
- * A slice that has not been read is never written.
+ * A slice that has not been read is never written, unless `flush` is told to replace it.
  */
 export function createGuardedStorage(storage, onWriteResult = () => {}) {
   const saved = new Map();
@@ -49,7 +49,10 @@ export function createGuardedStorage(storage, onWriteResult = () => {}) {
     const rows = [];
     for (const [name, state] of states) {
       slices[name] = mapValues(state, (value, field) => {
-        const before = { saved: saved.get(name)[field], layout: layouts[name]?.[field] };
+        const before = saved.has(name) && {
+          saved: saved.get(name)[field],
+          layout: layouts[name]?.[field],
+        };
         const encoded = encodeField({ path: `${name}/${field}`, value, generation, ...before });
         rows.push(...encoded.rows);
         return encoded.layout;
@@ -78,14 +81,20 @@ export function createGuardedStorage(storage, onWriteResult = () => {}) {
       return replaced;
     } catch (error) {
       hasFailed = true;
+      // A replacement gets one try: it must not land later, without the change that it came with.
+      for (const [name] of states) if (!saved.has(name)) unsaved.delete(name);
       throw error;
     } finally {
       onWriteResult({ isSaved: !(hasFailed && isBehind) });
     }
   }
 
-  /** Resolves once everything set so far is stored. What is set in one tick is one write. */
-  function flush() {
+  /**
+   * Resolves once everything set so far is stored. What is set in one tick is one write.
+   * `replacements` are whole states, by name, for slices that are too damaged to be read.
+   */
+  function flush(replacements = {}) {
+    for (const [name, state] of Object.entries(replacements)) unsaved.set(name, state);
     if (!nextWrite) {
       nextWrite = writing.then(writeUnsaved);
       // Nobody waits for the old rows to go, except the next write.

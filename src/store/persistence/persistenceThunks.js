@@ -1,4 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
+import { DamageError } from './damage.js';
 
 /** Replaces whole stored slices, given by name, in one write. */
 export const slicesReplaced = createAction('persistence/slicesReplaced');
@@ -14,6 +15,17 @@ export const openSlices =
   (dispatch, getState, { persistence }) =>
     Promise.all(names.map(persistence.open));
 
+/** Like openSlices, but gives the names of the damaged slices rather than reject for them. */
+export const openSoundSlices =
+  (names) =>
+  async (dispatch, getState, { persistence }) => {
+    const passDamage = (error) => {
+      if (!(error instanceof DamageError)) throw error;
+    };
+    await Promise.all(names.map((name) => persistence.open(name).catch(passDamage)));
+    return names.filter((name) => !selectIsOpen(getState(), name));
+  };
+
 export const retrySaving =
   () =>
   (dispatch, getState, { persistence }) =>
@@ -26,10 +38,11 @@ function undoFields(before, after, now) {
 
 /**
  * Dispatches a plain action and resolves once its change is stored. If the write fails the change
- * is undone and this rejects, so nothing is shown as saved that is not.
+ * is undone and this rejects, so nothing is shown as saved that is not. `replacements` are states
+ * for damaged slices, by name, that go into the same write; a field left out starts afresh.
  */
 export const saveChange =
-  (action) =>
+  (action, replacements) =>
   async (dispatch, getState, { persistence }) => {
     const before = getState();
     dispatch(action);
@@ -42,7 +55,7 @@ export const saveChange =
     try {
       const closed = changed.find((name) => !selectIsOpen(after, name));
       if (closed) throw new Error(`Open the ${closed} slice before changing it.`);
-      await persistence.flush();
+      await persistence.flush(replacements);
     } catch (error) {
       const undone = changed.map((name) => [
         name,

@@ -1,4 +1,6 @@
 import { hashText } from '../../utils/random.js';
+import { isObject } from '../../utils/shapes.js';
+import { DamageError } from './damage.js';
 
 // How a slice's fields map to storage rows. A field's layout is
 // { isTable, buckets: [[generation, rowCount]] }: see docs/stored-formats.md.
@@ -7,8 +9,6 @@ export const ROW_PREFIX = 'nuku/row/';
 
 // At most 450 kB of UTF-8. Android cannot read back a row over 2 MB.
 const ROW_CHARACTERS = 150000;
-
-const isTable = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const countBuckets = (size) => (size <= 200 ? 1 : size <= 3200 ? 16 : 128);
 
@@ -36,8 +36,12 @@ export const fieldKeys = (path, layout) =>
 export function decodeField(path, layout, rows) {
   const buckets = layout.buckets.map((place, bucket) => {
     const texts = bucketKeys(path, bucket, place).map((key) => rows.get(key));
-    if (texts.some((text) => !text)) throw new Error(`A row of ${path} is missing.`);
-    return JSON.parse(texts.join(''));
+    if (texts.some((text) => !text)) throw new DamageError(`A row of ${path} is missing.`);
+    try {
+      return JSON.parse(texts.join(''));
+    } catch {
+      throw new DamageError(`A row of ${path} is not JSON.`);
+    }
   });
   return layout.isTable ? Object.assign({}, ...buckets) : buckets[0];
 }
@@ -65,7 +69,7 @@ function findChangedBuckets(table, saved, layout) {
 /** Gives the field's new layout, and the rows to add for what differs from the saved value. */
 export function encodeField({ path, value, saved, layout, generation }) {
   if (layout && value === saved) return { layout, rows: [] };
-  const changed = isTable(value) ? findChangedBuckets(value, saved, layout) : [value];
+  const changed = isObject(value) ? findChangedBuckets(value, saved, layout) : [value];
   const rows = [];
   const buckets = changed.map((content, bucket) => {
     if (content === undefined) return layout.buckets[bucket];
@@ -74,5 +78,5 @@ export function encodeField({ path, value, saved, layout, generation }) {
     rows.push(...bucketKeys(path, bucket, place).map((key, row) => [key, texts[row]]));
     return place;
   });
-  return { layout: { isTable: isTable(value), buckets }, rows };
+  return { layout: { isTable: isObject(value), buckets }, rows };
 }

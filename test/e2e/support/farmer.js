@@ -121,8 +121,8 @@ export function farmerOn(phone) {
       await phone.tap(t('trouble.goHome'));
     },
 
-    /** Leaves the app as Android does, waits for the automatic copy, then loses the database. */
-    async loseDatabase() {
+    /** Leaves the app as Android does, and waits for the automatic copy. */
+    async leave() {
       await phone.page.evaluate(() => {
         Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
         document.dispatchEvent(new Event('visibilitychange'));
@@ -130,17 +130,29 @@ export function farmerOn(phone) {
       await expect
         .poll(async () => (await askTable('nuku-files', 'getAllKeys')).join())
         .toMatch(/copies\/\d/);
+    },
+
+    /** Loses a stored row of a field such as `farm/sheep`, and relaunches. */
+    async loseRow(path) {
+      const keys = await askTable('nuku-storage', 'getAllKeys');
+      for (const key of keys.filter((each) => each.startsWith(`nuku/row/${path}/`)))
+        await askTable('nuku-storage', 'delete', key);
+      await phone.open();
+    },
+
+    async loseDatabase() {
+      await farmer.leave();
       await askTable('nuku-storage', 'clear');
       await phone.start({ language: phone.language });
     },
   };
 
   const askTable = (...args) =>
-    phone.page.evaluate(async ([name, method]) => {
+    phone.page.evaluate(async ([name, method, key]) => {
       const outcome = (request) =>
         new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
       const database = await outcome(indexedDB.open(name));
-      return outcome(database.transaction('rows', 'readwrite').objectStore('rows')[method]());
+      return outcome(database.transaction('rows', 'readwrite').objectStore('rows')[method](key));
     }, args);
 
   return farmer;
