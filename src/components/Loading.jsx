@@ -1,18 +1,27 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors.js';
-import { space } from '../constants/layout.js';
+import { target } from '../constants/layout.js';
+
+// Most waits end sooner, and a spinner that flashes by only delays what follows it.
+const SPINNER_DELAY_MS = 300;
 
 export default function Loading() {
   const { t } = useTranslation();
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.forestLight}
-      style={styles.spinner}
-    />
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.frame}>
+      {isSlow && <ActivityIndicator aria-hidden size="large" color={colors.forestLight} />}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xl } });
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, justifyContent: 'center', minHeight: target.large },
+});

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { listSentences } from '../domain/learn/lessonText.js';
 import { playLessons } from '../store/lessons/lessonThunks.js';
+import { prepareTrack } from '../store/playback/playbackThunks.js';
 import { selectPlace } from '../store/progress/progressSelectors.js';
 import { keepPlace } from '../store/progress/progressThunks.js';
 import { useVoice } from './useVoice.js';
@@ -57,8 +58,13 @@ export function useLessonPlayer(lessons, { lessonId, cardId, shouldPlay, isWhole
     else if (isTracked) dispatch(keepPlace(lesson.id, sentenceId));
   }
 
-  const playOnArrival = useEffectEvent(() => shouldPlay && playFrom(position));
-  useEffect(() => void playOnArrival(), []);
+  const arrive = useEffectEvent(() => {
+    if (shouldPlay) return playFrom(position);
+    // Once the card is drawn, so that Play answers at once.
+    const timer = setTimeout(() => dispatch(prepareTrack(lesson.audioPath)), 100);
+    return () => clearTimeout(timer);
+  });
+  useEffect(() => arrive(), []);
 
   return {
     lesson,

@@ -27,6 +27,7 @@ for (const topic of ['rice', 'cocoa', 'market_gardening']) {
   }) => {
     test.slow();
     const lessons = readLessons(`${topic}-fr`);
+    await phone.skipDoubleTapWaits();
     await phone.start({ packs: [`${topic}-fr`] });
     await phone.setOffline(true);
     await shown(phone, 'continue').click();

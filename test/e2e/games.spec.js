@@ -45,6 +45,7 @@ test('in Ewé the scenarios are in French, and say so', async ({ phone }) => {
 });
 
 test('the simulation is played to its score offline, and its figures add up', async ({ phone }) => {
+  await phone.skipDoubleTapWaits();
   const player = await startOffline(phone, 'simulation');
   let cash;
   await player.playFarmToEnd(async (page) => {
@@ -145,6 +146,7 @@ test('a double tap on Sow or Harvest skips no page', async ({ phone }) => {
 test('the cooperative game compares each season alone and as a member, offline', async ({
   phone,
 }) => {
+  await phone.skipDoubleTapWaits();
   const player = await startOffline(phone, 'cooperative');
   let alone;
   let total = 0;
@@ -168,6 +170,7 @@ test('the cooperative game compares each season alone and as a member, offline',
 test('the accounting game is played to its end offline, with every answer explained', async ({
   phone,
 }) => {
+  await phone.skipDoubleTapWaits();
   const player = await startOffline(phone, 'accounting');
   const { exercises, explanations, victory } = SCENARIOS.accounting;
   for (const [at, exercise] of exercises.entries()) {

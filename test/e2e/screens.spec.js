@@ -36,6 +36,7 @@ for (const [area, tour] of Object.entries(TOURS)) {
         (request) => request.url().startsWith('http') && hosts.add(new URL(request.url()).hostname),
       );
       await phone.context.addInitScript(scaleText, fontScale);
+      await phone.skipDoubleTapWaits();
       phone.settings = { fontScale };
 
       async function visit(name) {

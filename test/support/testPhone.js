@@ -32,7 +32,7 @@ export function createTestPhone({ request, ...overrides } = {}) {
   };
   phone.services = {
     clock: { now: () => phone.now },
-    display: { keepOn: (shouldStayOn) => (phone.isKeptOn = shouldStayOn) },
+    display: { watch: () => () => {}, keepOn: (shouldStayOn) => (phone.isKeptOn = shouldStayOn) },
     storage: createStorageStandIn(phone.database, phone.faults),
     ...createFileStandIns(phone.disk, phone.faults, request),
     ...overrides,

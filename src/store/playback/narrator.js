@@ -41,7 +41,7 @@ export function createNarrator(audio, report) {
   function fail(failed) {
     if (speech !== failed) return;
     loadedPath = null;
-    stop({ ...SILENCE, owner: failed.owner, hasFailed: true });
+    stop({ ...SILENCE, owner: failed?.owner, hasFailed: true });
   }
 
   function enterLine(index) {
@@ -99,34 +99,38 @@ export function createNarrator(audio, report) {
   }
 
   function onStatus(status) {
-    if (!speech) {
-      // The end of a phone call, or a headset's button, restarts the player on its own.
-      if (audio.read().isPlaying) audio.pause();
-    } else if (status.hasFailed) fail(speech);
-    else if (!settleLoad) follow(status);
-    else if (audio.read().isLoaded) settleLoad(true);
+    if (status.hasFailed) fail(speech);
+    else if (settleLoad) {
+      if (audio.read().isLoaded) settleLoad(true);
+    } else if (speech) follow(status);
+    // The end of a phone call, or a headset's button, restarts the player on its own.
+    else if (audio.read().isPlaying) audio.pause();
   }
 
-  const load = (source) =>
-    new Promise((resolve) => {
-      const timeout = setTimeout(() => fail(speech), LOAD_TIMEOUT_MS);
-      settleLoad = (isLoaded) => {
-        clearTimeout(timeout);
-        settleLoad = null;
-        resolve(isLoaded);
-      };
-      loadedPath = null;
-      audio.load(source);
-    });
-
-  async function begin(current) {
+  /** Puts a track in the player, unless a speech other than `forSpeech` has begun meanwhile. */
+  async function load({ path, getSource }, forSpeech) {
     opening ??= audio.open(onStatus).catch((error) => {
       opening = undefined;
       throw error;
     });
-    const [source] = await Promise.all([current.getSource(), opening.then(() => (isOpen = true))]);
-    if (speech !== current) return;
-    if (loadedPath !== current.path && (await load(source))) loadedPath = current.path;
+    const [source] = await Promise.all([getSource(), opening.then(() => (isOpen = true))]);
+    if (speech !== forSpeech || loadedPath === path) return;
+    settleLoad?.(false);
+    await new Promise((resolve) => {
+      const timeout = setTimeout(() => fail(forSpeech), LOAD_TIMEOUT_MS);
+      settleLoad = (isLoaded) => {
+        clearTimeout(timeout);
+        settleLoad = null;
+        if (isLoaded) loadedPath = path;
+        resolve();
+      };
+      loadedPath = null;
+      audio.load(source);
+    });
+  }
+
+  async function begin(current) {
+    await load(current, current);
     if (speech !== current) return;
     if (current.title) audio.showOnLockScreen(current.title);
     else audio.hideFromLockScreen();
@@ -142,6 +146,9 @@ export function createNarrator(audio, report) {
       enterLine(from);
       await begin(current).catch(() => fail(current));
     },
+
+    /** Loads a track ahead of a tap, if nothing is speaking. A failure shows when it is played. */
+    prepare: (track) => load(track, null).catch(() => {}),
 
     /** Stops the voice, unless it has passed to another owner. */
     hush(owner) {

@@ -1,17 +1,20 @@
 import { locateFile, readBuiltIn } from '../lessons/contentThunks.js';
 import { selectSpeechRate, settingsChanged } from '../settings/settingsSlice.js';
 
-/** Has the narrator speak. See narrator.js for a speech's fields. */
+const trackAt = (path, dispatch) => ({ path, getSource: () => dispatch(locateFile(path)) });
+
+/** Has the narrator speak: see narrator.js. A pack built before its narration has no track. */
 export const speak =
   (speech) =>
   (dispatch, getState, { narrator }) => {
-    // A pack built before its narration has text and no track.
-    if (!speech.path) return;
-    narrator.speak({
-      ...speech,
-      rate: selectSpeechRate(getState()),
-      getSource: () => dispatch(locateFile(speech.path)),
-    });
+    const rate = selectSpeechRate(getState());
+    if (speech.path) narrator.speak({ ...speech, ...trackAt(speech.path, dispatch), rate });
+  };
+
+export const prepareTrack =
+  (path) =>
+  (dispatch, getState, { narrator }) => {
+    if (path) narrator.prepare(trackAt(path, dispatch));
   };
 
 export const hush =

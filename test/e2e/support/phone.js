@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import { LANGUAGE_NAMES } from '../../../src/constants/languages.js';
+import { DOUBLE_TAP_MS } from '../../../src/constants/timing.js';
 import { SHOTS_DIR } from './folders.js';
 
 /** The interface text of a key, as the app shows it in a language. */
@@ -93,6 +94,13 @@ export async function createPhone(context, { appUrl, packsUrl }) {
       await card.getByRole('button', { name: phone.t('packs.download') }).click();
       await expect(card.getByText(phone.t('packs.ready'))).toBeVisible({ timeout: 120000 });
     },
+
+    /** For long walks, which would otherwise spend minutes waiting out the double-tap guard. */
+    skipDoubleTapWaits: () =>
+      context.addInitScript((skipped) => {
+        const { setTimeout } = window;
+        window.setTimeout = (run, ms, ...args) => setTimeout(run, ms === skipped ? 0 : ms, ...args);
+      }, DOUBLE_TAP_MS),
 
     button: (name) => phone.page.getByRole('button', { name, exact: true }),
     tap: (name) => phone.button(name).click(),

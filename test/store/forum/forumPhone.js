@@ -1,4 +1,4 @@
-import { watchConnection } from '../../../src/store/device/deviceThunks.js';
+import { watchDevice } from '../../../src/store/device/deviceThunks.js';
 import { signIn } from '../../../src/store/forum/accountThunks.js';
 import { createTestPhone } from '../../support/testPhone.js';
 
@@ -67,7 +67,7 @@ export async function createForumPhone() {
     async restart(slices) {
       jest.clearAllTimers();
       phone.store = await phone.launch(slices);
-      phone.dispatch(watchConnection());
+      phone.dispatch(watchDevice());
     },
   });
   await phone.restart();

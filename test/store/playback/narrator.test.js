@@ -144,6 +144,20 @@ test('a player that fails to start is tried again', async () => {
   expect(speaker.players[0].playing).toBe(true);
 });
 
+test('a prepared track is silent until asked for, then starts at once, and interrupts nothing', async () => {
+  const { narrator, speak } = setUp();
+  const prepare = (path) => narrator.prepare({ path, getSource: async () => path });
+  speaker.loadMs = 500;
+  prepare('lesson');
+  await pass(1);
+  expect(speaker.players[0].playing).toBe(false);
+  await speak('lesson', { title: 'Leçon' });
+  expect(speaker.players[0].playing).toBe(true);
+  prepare('other');
+  await pass(15);
+  expect(speaker.heard).toEqual([['lesson', 0, expect.closeTo(11.8, 1)]]);
+});
+
 test('a track that ends a little before its last cue still finishes', async () => {
   const { speak } = setUp();
   speaker.duration = 11.5;
