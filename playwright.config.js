@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS, PHONE } from './test/e2e/support/browser.js';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   outputDir: '.cache/e2e/results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 3,
+  workers: Math.min(3, availableParallelism()),
   timeout: 180000,
   expect: { timeout: 20000 },
   reporter: 'list',

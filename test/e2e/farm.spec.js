@@ -46,7 +46,8 @@ test('a cost makes an expense that follows its activity, with no network request
   appUrl,
 }) => {
   const requests = [];
-  phone.page.on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
+  phone.context.on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
+  await phone.open();
   await farmer.open();
   await farmer.plant();
   await farmer.add('activities', { type: 'weeding', costFcfa: '15 000' });
@@ -70,6 +71,7 @@ test('a cost makes an expense that follows its activity, with no network request
 
   // The browser fetches the app's own code and fonts, which a phone has installed.
   const isOwnFile = (request) =>
+    request === `GET ${appUrl}/` ||
     ['_expo/static', 'assets'].some((folder) => request.startsWith(`GET ${appUrl}/${folder}/`));
   expect(requests.some(isOwnFile)).toBe(true);
   expect(requests.filter((request) => !isOwnFile(request))).toEqual([]);

@@ -11,11 +11,12 @@ import {
 
 export async function tourLibrary(phone, visit) {
   const tap = (key) => phone.tap(phone.t(key));
+  const showKept = () => phone.page.getByRole('radio', { name: phone.t('library.kept') }).click();
 
   await tap('home.library');
   await expect(cardButton(phone, VIDEO, 'packs.download')).toBeVisible();
   await visit('library-list');
-  await phone.page.getByRole('radio', { name: phone.t('library.kept') }).click();
+  await showKept();
   await visit('library-nothing-kept');
   await tap('library.browse');
 
@@ -45,6 +46,7 @@ export async function tourLibrary(phone, visit) {
   await visit('library-document-zoomed');
   await phone.back();
 
+  await showKept();
   await cardButton(phone, SHEET, 'common.delete').click();
   await visit('library-delete');
   await tap('common.delete');
