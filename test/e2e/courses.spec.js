@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { findAccessFaults, findDisplayFaults } from './support/inspectScreen.js';
 import { expectVoice, readLessons, shown } from './support/learning.js';
 
 // Runs in the page: 400 questions would take minutes of round trips otherwise.
@@ -59,6 +60,10 @@ for (const topic of ['rice', 'cocoa', 'market_gardening']) {
     await phone.tap('Enregistrer');
     await expect(phone.page.getByRole('heading', { name: 'Essai' })).toBeVisible();
     await expect(phone.text('Ce n’est pas un diplôme officiel.')).toBeVisible();
+    expect([
+      ...(await findDisplayFaults(phone.page)),
+      ...(await findAccessFaults(phone.page)),
+    ]).toEqual([]);
     await phone.shoot(`completion-${topic}`);
   });
 }

@@ -5,7 +5,7 @@ import { tourForum } from './support/tours/forumTour.js';
 import { tourGames } from './support/tours/gamesTour.js';
 import { tourLearn } from './support/tours/learnTour.js';
 import { tourLibrary } from './support/tours/libraryTour.js';
-import { tourRescue, tourSettings } from './support/tours/settingsTour.js';
+import { tourDamage, tourRescue, tourSettings } from './support/tours/settingsTour.js';
 
 // Every screen and state. Their screenshots are left in .cache/e2e/shots/ to be looked at.
 
@@ -15,7 +15,7 @@ const TOURS = {
   Forum: tourForum,
   Library: tourLibrary,
   async 'My Farm and Settings'(phone, visit) {
-    for (const tour of [tourFarm, tourSettings, tourRescue]) await tour(phone, visit);
+    for (const tour of [tourFarm, tourSettings, tourRescue, tourDamage]) await tour(phone, visit);
   },
 };
 const DISPLAYS = [

@@ -5,6 +5,7 @@ import IconDisc from '../../components/IconDisc.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import { colors } from '../../constants/colors.js';
 import { cardSurface, space } from '../../constants/layout.js';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 
 // Each tile has a colour of its own, to be found again by someone who cannot read its name.
 const TILES = [
@@ -18,6 +19,7 @@ const TILES = [
 
 export default function HomeTiles({ onOpen }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.grid}>
       {TILES.map(({ route, labelKey, icon, ground }) => (
@@ -25,7 +27,7 @@ export default function HomeTiles({ onOpen }) {
           key={route}
           aria-label={t(labelKey)}
           onPress={() => onOpen(route)}
-          style={styles.tile}
+          style={[styles.tile, !isTextLarge && styles.half]}
         >
           <IconDisc name={icon} size={48} ground={ground} color={colors.onDark} />
           <AppText variant="label" isCentered>
@@ -39,6 +41,7 @@ export default function HomeTiles({ onOpen }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexBasis: '48%' },
   // Two to a row, or one when large text makes a name too wide for half the screen.
   tile: {
     ...cardSurface,

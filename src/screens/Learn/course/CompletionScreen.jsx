@@ -21,7 +21,7 @@ export default function CompletionScreen({ navigation, route }) {
     <Screen>
       <View style={styles.card}>
         <LessonPicture picture={course.picture} style={styles.picture} />
-        <Row style={styles.medals}>
+        <Row>
           <IconDisc name={learner.symbol} />
           <IconDisc name="ribbon" size={72} ground={colors.lime} color={colors.forest} />
           <IconDisc name={TOPIC_ICONS[course.topic]} />
@@ -57,5 +57,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.forest,
   },
   picture: { width: '100%' },
-  medals: { marginTop: -44 },
 });

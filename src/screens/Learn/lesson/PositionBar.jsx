@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText.jsx';
 import Row from '../../../components/Row.jsx';
 import { colors } from '../../../constants/colors.js';
-import { target } from '../../../constants/layout.js';
+import { space, target } from '../../../constants/layout.js';
 import { formatDuration } from '../../../utils/formatNumbers.js';
 
 /** Moves by whole sentences, so that the voice never starts in the middle of a word. */
@@ -38,4 +38,6 @@ export default function PositionBar({ player: { lesson, sentences, position, mov
   );
 }
 
-const styles = StyleSheet.create({ slider: { flex: 1, height: target.normal } });
+const styles = StyleSheet.create({
+  slider: { flex: 1, height: target.large, marginVertical: -space.xs },
+});

@@ -57,3 +57,23 @@ export async function tourRescue(phone, visit) {
   await farmer.answer('backup.replace');
   await phone.tap(phone.t('trouble.goHome'));
 }
+
+/** Needs an automatic copy. It relaunches the app with a row of the farm lost, and mends it. */
+export async function tourDamage(phone, visit) {
+  const farmer = farmerOn(phone);
+  await farmer.loseRow('farm/sheep');
+  await phone.button(phone.t('home.farm')).waitFor();
+  await phone.setFaults({ failedReads: 99 });
+  await phone.tap(phone.t('home.farm'));
+  await phone.button(phone.t('common.retry')).waitFor();
+  await visit('read-failed');
+  await phone.setFaults({ failedReads: 0 });
+  await phone.tap(phone.t('common.retry'));
+  await phone.button(phone.t('rescue.open')).waitFor();
+  await visit('damaged');
+  await phone.tap(phone.t('rescue.open'));
+  await phone.tap(phone.t('rescue.restore'));
+  await visit('damaged-restore');
+  await farmer.answer('rescue.restore');
+  await phone.tap(phone.t('trouble.goHome'));
+}
