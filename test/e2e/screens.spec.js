@@ -40,10 +40,13 @@ for (const [area, tour] of Object.entries(TOURS)) {
       phone.settings = { fontScale };
 
       async function visit(name) {
-        const faults = await findDisplayFaults(phone.page);
-        if (fontScale === 1) faults.push(...(await findAccessFaults(phone.page)));
+        // Some controls take their size a frame after they appear.
+        await expect
+          .configure({ soft: true })
+          .poll(() => findDisplayFaults(phone.page), { message: name, timeout: 3000 })
+          .toEqual([]);
+        if (fontScale === 1) expect.soft(await findAccessFaults(phone.page), name).toEqual([]);
         await phone.shoot(`${language}-${width}/${name}`);
-        expect.soft(faults, name).toEqual([]);
       }
 
       await phone.start(
