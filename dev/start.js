@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { setTimeout as wait } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { buildPacks } from '../backoffice/packs/buildPacks.js';
@@ -37,7 +38,7 @@ async function servePacks() {
   await serve(createPackRouter(folders.outDir), { port: PACKS_PORT, host });
 }
 
-function startExpo() {
+async function startExpo() {
   const cli = fileURLToPath(import.meta.resolve('expo/bin/cli'));
   const expo = spawn(process.execPath, [cli, 'start', 'dev', '--port', APP_PORT], {
     stdio: ['ignore', 'inherit', 'inherit'],
@@ -57,6 +58,7 @@ function startExpo() {
     expo.kill('SIGINT');
     return exited;
   });
+  while (!(await fetch(`http://localhost:${APP_PORT}/status`).catch(() => null))) await wait(200);
 }
 
 async function startForum() {
@@ -72,10 +74,10 @@ async function startForum() {
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAll(0));
 
 await servePacks();
-startExpo();
-const forumNews = await startForum().catch(
-  (error) => `Everything works but the forum: ${error.message}`,
-);
+const [forumNews] = await Promise.all([
+  startForum().catch((error) => `Everything works but the forum: ${error.message}`),
+  startExpo(),
+]);
 if (!isStopping) {
   console.log(`\nNuku is ready: open http://localhost:${APP_PORT}`);
   if (options.lan)
