@@ -9,7 +9,7 @@ const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const LOOPBACK = '127.0.0.1';
 
 const TOOLS = {
-  java: 'Java 21 or later',
+  java: 'Java',
   firebase: 'the Firebase CLI (npm install --global firebase-tools)',
 };
 

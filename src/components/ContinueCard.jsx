@@ -9,7 +9,7 @@ import Picture from './Picture.jsx';
 import Touchable from './Touchable.jsx';
 
 /** The one obvious next step, on Home and in Learn. See useNextStep. */
-export default function ContinueCard({ lesson, isQuiz, hasBegun, source, onPress }) {
+export default function ContinueCard({ lesson, isQuiz, hasBegun, isTextLarge, source, onPress }) {
   const { t } = useTranslation();
   const lessonKey = hasBegun ? 'learn.continueLesson' : 'learn.start';
   const action = t(isQuiz ? 'learn.takeQuiz' : lessonKey);
@@ -18,13 +18,13 @@ export default function ContinueCard({ lesson, isQuiz, hasBegun, source, onPress
       testID="continue"
       aria-label={`${action} : ${lesson.title}`}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, !isTextLarge && styles.row]}
     >
       <View style={styles.cover}>
         <Picture source={source} style={styles.picture} />
         <IconDisc name={isQuiz ? 'help' : 'play'} ground={colors.forest} color={colors.lime} />
       </View>
-      <View style={styles.words}>
+      <View style={!isTextLarge && styles.words}>
         <AppText variant="heading">{action}</AppText>
         <ContentTitle of={lesson} variant="caption" noteColor={colors.forestLight} />
       </View>
@@ -35,12 +35,11 @@ export default function ContinueCard({ lesson, isQuiz, hasBegun, source, onPress
 const styles = StyleSheet.create({
   card: {
     ...cardSurface,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.md,
     padding: space.sm,
     backgroundColor: colors.lime,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   cover: { width: 72, height: 72, alignItems: 'center', justifyContent: 'center' },
   picture: { position: 'absolute', width: 72, aspectRatio: 1 },
   words: { flex: 1 },

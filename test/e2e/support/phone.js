@@ -54,7 +54,7 @@ export async function createPhone(context, { appUrl, packsUrl }) {
     /** Launches the app, killing it first if it is running. `faults` are those of dev/controls.js. */
     async open(faults = {}) {
       // No one kills an app within a blink of their last tap, while it is still being stored.
-      await phone.page?.waitForTimeout(250);
+      if (phone.page) await new Promise((resolve) => setTimeout(resolve, 250));
       await phone.page?.close();
       phone.page = await context.newPage();
       phone.page.on('pageerror', (error) => {
