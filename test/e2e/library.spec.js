@@ -210,8 +210,12 @@ for (const [id, extension, expectOpen] of [
 }
 
 test('a WebView too old for the viewer offers another app', async ({ phone }) => {
+  // In the page itself, since an init script can reach a sandboxed frame after its own scripts.
+  await phone.context.route(/viewer.*\.html/, async (route) => {
+    const page = await (await route.fetch()).text();
+    await route.fulfill({ body: `<script>delete window.DecompressionStream;</script>${page}` });
+  });
   await phone.context.addInitScript(() => {
-    delete window.DecompressionStream;
     window.open = async (uri) => (window.shared = (await (await fetch(uri)).text()).slice(0, 5));
   });
   await openLibrary(phone, [SHEET]);
