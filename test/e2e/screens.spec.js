@@ -1,5 +1,10 @@
 import { expect, test } from './support/fixtures.js';
-import { findAccessFaults, findDisplayFaults, scaleText } from './support/inspectScreen.js';
+import {
+  findAccessFaults,
+  findDisplayFaults,
+  scaleText,
+  scrollThrough,
+} from './support/inspectScreen.js';
 import { tourFarm } from './support/tours/farmTour.js';
 import { tourForum } from './support/tours/forumTour.js';
 import { tourGames } from './support/tours/gamesTour.js';
@@ -8,6 +13,8 @@ import { tourLibrary } from './support/tours/libraryTour.js';
 import { tourDamage, tourRescue, tourSettings } from './support/tours/settingsTour.js';
 
 // Every screen and state. Their screenshots are left in .cache/e2e/shots/ to be looked at.
+// NUKU_FULL_TOUR=1 adds Ewé and Kabyè at 360 dp, and pictures of what lies below the fold.
+const IS_FULL_TOUR = process.env.NUKU_FULL_TOUR === '1';
 
 const TOURS = {
   Learn: tourLearn,
@@ -18,9 +25,14 @@ const TOURS = {
     for (const tour of [tourFarm, tourSettings, tourRescue, tourDamage]) await tour(phone, visit);
   },
 };
+const LANGUAGES = ['fr', 'ee', 'kbp'];
 const DISPLAYS = [
-  { language: 'fr', width: 360, fontScale: 1 },
-  ...['fr', 'ee', 'kbp'].map((language) => ({ language, width: 320, fontScale: 2 })),
+  ...(IS_FULL_TOUR ? LANGUAGES : ['fr']).map((language) => ({
+    language,
+    width: 360,
+    fontScale: 1,
+  })),
+  ...LANGUAGES.map((language) => ({ language, width: 320, fontScale: 2 })),
 ];
 
 for (const [area, tour] of Object.entries(TOURS)) {
@@ -46,7 +58,10 @@ for (const [area, tour] of Object.entries(TOURS)) {
           .poll(() => findDisplayFaults(phone.page), { message: name, timeout: 3000 })
           .toEqual([]);
         if (fontScale === 1) expect.soft(await findAccessFaults(phone.page), name).toEqual([]);
-        await phone.shoot(`${language}-${width}/${name}`);
+        const shot = `${language}-${width}/${name}`;
+        await phone.shoot(shot);
+        if (IS_FULL_TOUR)
+          await scrollThrough(phone.page, (part) => phone.shoot(`${shot}.part${part}`));
       }
 
       await phone.start(

@@ -63,3 +63,38 @@ export async function findAccessFaults(page) {
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
+
+/** Runs in the page: the scrolling part of the screen or dialog in front, if it overflows. */
+function findScroller() {
+  const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+  return [...root.querySelectorAll('div')].find(
+    (element) =>
+      element.scrollHeight > element.clientHeight + 1 &&
+      /auto|scroll/.test(getComputedStyle(element).overflowY) &&
+      !element.closest('[aria-hidden=true]'),
+  );
+}
+
+const MAX_PARTS = 9;
+
+/** Shows an overflowing screen part by part from its top, then puts it back where it was. */
+export async function scrollThrough(page, onPart) {
+  const scroller = (await page.evaluateHandle(findScroller)).asElement();
+  if (!scroller) return;
+  const scrollTo = (top) =>
+    scroller.evaluate(async (element, to) => {
+      element.scrollTop = to;
+      await new Promise(requestAnimationFrame);
+      return to + element.clientHeight < element.scrollHeight - 1;
+    }, top);
+  const [start, height] = await scroller.evaluate((element) => [
+    element.scrollTop,
+    element.clientHeight,
+  ]);
+  for (let part = 1, hasMore = true; hasMore && part <= MAX_PARTS; part += 1) {
+    // Parts overlap, so that no line is only ever seen cut in two.
+    hasMore = await scrollTo((part - 1) * height * 0.9);
+    await onPart(part);
+  }
+  await scrollTo(start);
+}
