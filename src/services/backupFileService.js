@@ -1,15 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { deleteIfPresent } from './fileService.js';
 
 const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 // In the cache, because iOS copies the documents folder to iCloud.
 const stagingFolder = () => new Directory(Paths.cache, 'backups');
 
-async function clearStaged() {
-  const folder = stagingFolder();
-  if (folder.exists) folder.delete();
-}
+const clearStaged = async () => deleteIfPresent(stagingFolder());
 
 export const backupFileService = {
   shouldKeepCopy: Platform.OS === 'android',

@@ -1,6 +1,6 @@
 import { DownloadTask, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { prepareFile } from './fileService.js';
+import { deleteIfPresent, prepareFile } from './fileService.js';
 
 // A server that compressed the answer would count the range in compressed bytes.
 const HEADERS = { 'Accept-Encoding': 'identity' };
@@ -32,7 +32,7 @@ async function appendByPieces({ url, file, offset, size, onProgress, signal }) {
   const piece = new File(Paths.cache, 'download-piece');
   for (let start = offset; start < size; start += PIECE_BYTES) {
     const length = Math.min(PIECE_BYTES, size - start);
-    if (piece.exists) piece.delete();
+    deleteIfPresent(piece);
     const task = File.createDownloadTask(url, piece, {
       headers: { ...HEADERS, Range: `bytes=${start}-${start + length - 1}` },
       sessionType: 'foreground',

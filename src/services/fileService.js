@@ -11,7 +11,7 @@ export function prepareFile(path) {
   return file;
 }
 
-function deleteIfPresent(entry) {
+export function deleteIfPresent(entry) {
   if (entry.exists) entry.delete();
 }
 

@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
@@ -5,6 +6,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { deleteIfPresent } from './fileService.js';
 
 // At full quality the picker does not re-encode, which spares a small phone's memory.
 const OPTIONS = { mediaTypes: ['images'], quality: 1 };
@@ -23,12 +25,15 @@ async function takePhoto() {
 }
 
 export const photoService = {
-  /** `source` is camera or gallery. Gives { uri }, null if cancelled, or { isRefused }. */
+  /** `source` is camera or gallery. Gives { isRefused }, or { uri }, which is null if cancelled. */
   pick: async (source) =>
     source === 'camera' ? takePhoto() : { uri: uriOf(await launchImageLibraryAsync(OPTIONS)) },
 
   /** The photo taken while Android had killed the app, once, or null. */
   recover: async () => uriOf(await getPendingResultAsync()),
+
+  /** The picker leaves a full-size copy of each photo in the cache, with its GPS tag. */
+  clearOriginals: async () => deleteIfPresent(new Directory(Paths.cache, 'ImagePicker')),
 
   /** A JPEG in the cache, at most `side` pixels long. It is made from pixels, so it has no GPS tag. */
   async encode(uri, { side, quality }) {

@@ -1,7 +1,9 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 import { photoService } from '../../src/services/photoService.js';
+import { disk, folders } from '../support/fakeExpoFileSystem.js';
 
+jest.mock('expo-file-system', () => require('../support/fakeExpoFileSystem.js'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -85,6 +87,14 @@ test.each([
   const held = fakeManipulator(width, height);
   expect(await photoService.encode('file:///picked.jpg', ENCODING)).toBe(uri);
   expect(held.size).toBe(0);
+});
+
+test('the picker’s copies are cleared, and nothing else in the cache', async () => {
+  folders.add('file:///cache/ImagePicker');
+  disk.set('file:///cache/ImagePicker/a.jpeg', 'GPS').set('file:///cache/viewer.html', 'page');
+  await photoService.clearOriginals();
+  expect([...disk.keys()]).toEqual(['file:///cache/viewer.html']);
+  await expect(photoService.clearOriginals()).resolves.toBeUndefined();
 });
 
 test('a failed encoding still frees its memory', async () => {
