@@ -1,4 +1,11 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
+
+const AUDIO_MODE = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  interruptionMode: 'doNotMix',
+};
 
 // One player for the life of the app: Android stalls after a few dozen have been made.
 let player;
@@ -6,11 +13,7 @@ let player;
 export const audioService = {
   /** Makes the player. `onStatus` also fires with the screen off, when timers do not. */
   async open(onStatus) {
-    await setAudioModeAsync({
-      playsInSilentMode: true,
-      shouldPlayInBackground: true,
-      interruptionMode: 'doNotMix',
-    });
+    await setAudioModeAsync(AUDIO_MODE);
     player = createAudioPlayer(null, { updateInterval: 200, keepAudioSessionActive: true });
     player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) =>
       onStatus({ hasEnded: Boolean(didJustFinish), hasFailed: Boolean(error) }),
@@ -28,11 +31,14 @@ export const audioService = {
   seek: (seconds) => player.seekTo(seconds, 0, 0),
   setRate: (rate) => player.setPlaybackRate(rate, 'high'),
   // Android ends background audio after about three minutes unless these controls are shown.
-  showOnLockScreen: (title) =>
+  showOnLockScreen(title) {
+    // A video leaves iOS mixing the app's sound with others', which rules these controls out.
+    if (Platform.OS === 'ios') setAudioModeAsync(AUDIO_MODE).catch(() => {});
     player.setActiveForLockScreen(
       true,
       { title, artist: 'Nuku' },
       { showSeekBackward: true, showSeekForward: true },
-    ),
+    );
+  },
   hideFromLockScreen: () => player.setActiveForLockScreen(false),
 };
