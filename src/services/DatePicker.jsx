@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import { fromDay, toDay } from '../utils/dates.js';
 
@@ -15,6 +15,13 @@ export default function DatePicker({ day, label, confirmLabel, cancelLabel, onCh
     },
     [onChange, onClose],
   );
+
+  // iOS shows `day` as chosen and reports no tap on it, so an empty field could never take today.
+  const takeShownDay = useEffectEvent(() => onChange(day));
+  useEffect(() => {
+    if (Platform.OS === 'ios') takeShownDay();
+  }, []);
+
   return (
     <DateTimePicker
       accessibilityLabel={label}
