@@ -1,11 +1,21 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors.js';
 import { cardSurface, space } from '../constants/layout.js';
 import AppText from './AppText.jsx';
 
 /** Drawn in the app, and scrolling, so that large text never hides its buttons. */
 export default function Dialog({ isOpen, title, message, onClose, children }) {
+  const insets = useSafeAreaInsets();
+
+  // KeyboardAvoidingView makes no room for a keyboard that opened before it was mounted.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   if (!isOpen) return null;
+  const margins = { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg };
   return (
     <Modal
       transparent
@@ -14,9 +24,13 @@ export default function Dialog({ isOpen, title, message, onClose, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}
+      >
         <ScrollView
-          style={styles.sheet}
+          style={[styles.sheet, margins]}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
         >
@@ -39,6 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     backgroundColor: colors.scrim,
   },
-  sheet: { ...cardSurface, flexGrow: 0, width: '100%', maxWidth: 380, maxHeight: '86%' },
+  sheet: { ...cardSurface, flexGrow: 0, width: '100%', maxWidth: 380 },
   content: { padding: space.lg, gap: space.md },
 });
