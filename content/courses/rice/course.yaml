@@ -15,8 +15,8 @@ modules:
   - id: rice-earn
     title: Se protéger, récolter et vendre
     lessons: [rice-pesticides, rice-harvest, rice-drying, rice-selling]
-# Days count from sowing (the nursery's, for transplanted rice). One calendar serves transplanted,
-# direct-sown and upland rice of 100 to 130 days, so each line asks what the plant shows.
+# Days count from sowing (the nursery's, for transplanted rice). Write them for a 120-day crop: the
+# app fits them to a cycle's expected harvest. Fields differ, so each line asks what the plant shows.
 calendar:
   - id: compost
     fromDay: -100

@@ -1,4 +1,8 @@
+/** @jest-environment node */
+import { readFileSync } from 'node:fs';
+import { parse } from 'yaml';
 import { listTimelyLessons } from '../../../src/domain/learn/calendar.js';
+import { addDays } from '../../../src/utils/dates.js';
 
 const course = (topic, calendar) => ({
   topic,
@@ -31,4 +35,51 @@ test.each([
 ])('two cycles of %s sown on %s and %s suggest %j', (crop, sowingDate, status, lessons) => {
   const cycle = { crop, sowingDate, status };
   expect(suggest(cycle, cycle)).toEqual(lessons);
+});
+
+describe('the rice course’s own calendar', () => {
+  const { calendar } = parse(readFileSync('content/courses/rice/course.yaml', 'utf8'));
+  const rice = course(
+    'rice',
+    calendar.map((entry) => ({ ...entry, lessonId: entry.id })),
+  );
+  const sowingDate = '2027-04-10';
+
+  function remind(length, day, status = 'growing') {
+    const expectedHarvestDate = length === null ? null : addDays(sowingDate, length);
+    const cycle = { crop: 'rice', sowingDate, expectedHarvestDate, status };
+    return listTimelyLessons([rice], [cycle], addDays(sowingDate, day)).map(
+      ({ lessonId }) => lessonId,
+    );
+  }
+
+  test.each([90, 100, 120, 130, 150])('counts back from the harvest of a %i-day crop', (length) => {
+    const days = [12, length - 65, length - 30, length - 10, length, length + 3, length + 17];
+    expect(days.flatMap((day) => remind(length, day))).toEqual([
+      'emergence',
+      'panicle',
+      'flowering',
+      'draining',
+      'harvest',
+      'drying',
+      'accounts',
+    ]);
+  });
+
+  test.each([90, 100, 150])('gives a %i-day crop every reminder, in order', (length) => {
+    const season = Array.from({ length: 300 }, (_, at) => remind(length, at - 100)).flat();
+    expect([...new Set(season)]).toEqual(calendar.map(({ id }) => id));
+  });
+
+  test.each([null, 0, 465])('takes an expected length of %s for 120 days', (length) => {
+    expect(remind(length, 120)).toEqual(['harvest']);
+  });
+
+  test('turns to drying once the harvest is logged, then to the accounts, then stops', () => {
+    expect([100, 140, 151].map((day) => remind(null, day, 'harvested'))).toEqual([
+      ['drying'],
+      ['accounts'],
+      [],
+    ]);
+  });
 });
