@@ -11,7 +11,7 @@ review:
     - That a large bucket holds about 10 kg of compost.
 references:
   - "Togo Ministry of Agriculture / ICAT, Techniques culturales de la tomate. https://agriculture.gouv.tg/techniques-culturales-de-la-tomate-2"
-  - "Fiche Oignon (read in a mirrored copy). https://fr.scribd.com/document/715829230/Fiche-Oignon"
+  - "Fiche Oignon (a copy). https://fr.scribd.com/document/715829230/Fiche-Oignon"
   - "CNRA, Bien cultiver le piment en Côte d'Ivoire. https://studylibfr.com/doc/3849340/bien-cultiver-le-piment-en-c%C3%B4te-d-ivoire"
   - "Okra dissertation citing De Lannoy 2001, sowing and fertiliser. http://memoireonline.com/08/21/12103/m_Reponse-de-la-culture-du-gombo-abelmoschus-esculentus-l--lapport-des-biomasses-fraiches-de7.html"
   - "COOPCAREDD, Fiche technique gombo. https://coopcaredd.org/fiche-technique-gombo"

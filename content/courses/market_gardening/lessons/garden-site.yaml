@@ -9,7 +9,7 @@ review:
     - The example price of 6,000 francs a basket, seen in Lomé in early 2023.
 references:
   - "Togo Ministry of Agriculture / ICAT, Techniques culturales de la tomate. https://agriculture.gouv.tg/techniques-culturales-de-la-tomate-2"
-  - "Fiche Oignon (read in a mirrored copy). https://fr.scribd.com/document/715829230/Fiche-Oignon"
+  - "Fiche Oignon (a copy). https://fr.scribd.com/document/715829230/Fiche-Oignon"
   - "TalkAg, Bien cultiver le piment au Togo (farmer platform). https://www.talkag.com/post/?src=38276"
   - "Otipa et al., Potential of rotation crops in managing root knot nematodes in tomato. https://de.scribd.com/document/135910684/Potencial-Cultivos-Rotacion"
   - "Nzaranews (2021), La commercialisation de la tomate fraîche en souffrance. https://nzaranews.com/la-commercialisation-de-la-tomate-fraiche-en-souffrance"
