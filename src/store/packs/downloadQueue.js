@@ -73,7 +73,7 @@ export function createDownloadQueue({ dispatch, getState }, services) {
   }
 
   async function run(transfer, signal) {
-    let mostBytes = await measure(transfer);
+    let mostBytes = 0;
     for (let misses = 0; !signal.aborted; misses += 1) {
       try {
         return await install(transfer, signal);
