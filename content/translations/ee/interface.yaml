@@ -234,6 +234,14 @@ packs.shared:
   fr: Vous avez ce cours dans une autre langue. Seul ce qui manque est téléchargé.
   text: Nusɔsrɔ̃ sia le asiwò le gbegbɔgblɔ bubu me. Nu si susɔ koe woahe ɖa anyi.
   status: draft
+packs.repair:
+  fr: Réparer
+  text: Ɖɔe ɖo
+  status: draft
+packs.repairMessage:
+  fr: Un fichier est peut-être abîmé. Il faut le réseau pour le réparer. Rien n’est effacé.
+  text: Ɖewohĩ fael aɖe gblẽ. Ehiã réseau hafi woaɖɔe ɖo. Wometutu naneke o.
+  status: draft
 home.greeting:
   fr: Bonjour !
   text: Woezɔ̃!
@@ -354,13 +362,9 @@ learn.brokenTitle:
   fr: La leçon ne s’ouvre pas
   text: Nufiafia la mele ʋuʋum o
   status: draft
-learn.brokenMessage:
-  fr: Un fichier est peut-être abîmé. Vos résultats sont gardés.
-  text: Ɖewohĩ fael aɖe gblẽ. Wò metsonuwo gakpɔtɔ li.
-  status: draft
-learn.repair:
-  fr: Réparer le cours
-  text: Ɖɔ nusɔsrɔ̃a ɖo
+learn.voiceFailed:
+  fr: La voix ne marche pas
+  text: Gbeɖiɖia mele dɔ wɔm o
   status: draft
 player.play:
   fr: Écouter
@@ -1068,7 +1072,7 @@ farm.words.vaccination:
   status: draft
 farm.words.deworming:
   fr: Vermifuge
-  text: Vermifuge
+  text: Atike si wua ŋɔviwo
   status: draft
 farm.words.weighing:
   fr: Pesée
@@ -1417,6 +1421,14 @@ farm.problems.linked:
 farm.problems.farmFull:
   fr: Le carnet est plein ({{records}} lignes). Faites une sauvegarde, puis supprimez d’anciennes cultures.
   text: Agbalẽa yɔ (fli {{records}}). Dzra copie ɖo, emegbe nàtutu agblemenuku xoxo aɖewo.
+  status: draft
+farm.problems.overPlot:
+  fr: La parcelle est plus petite. Corrigez cette surface, ou celle de la parcelle.
+  text: Agblea le sue wu esia. Ɖɔ lolome sia alo agblea ƒe lolome ɖo.
+  status: draft
+farm.problems.underCycle:
+  fr: Une culture de cette parcelle est plus grande. Corrigez d’abord sa surface.
+  text: Agblemenuku aɖe si le agble sia me la xɔ teƒe wu esia. Ɖɔ eƒe lolome ɖo gbã.
   status: draft
 contents.plots_one:
   fr: "{{count}} parcelle"
@@ -1850,10 +1862,6 @@ games.packDamagedTitle:
   fr: Les jeux ne s’ouvrent pas
   text: Fefeawo mele ʋuʋum o
   status: draft
-games.packDamaged:
-  fr: Un fichier est abîmé. Il faut le réseau pour le réparer. Vos parties sont gardées.
-  text: Fael aɖe gblẽ. Ehiã réseau hafi woaɖɔe ɖo. Wò fefewo gakpɔtɔ li.
-  status: draft
 games.player:
   fr: C’est {{name}} qui joue.
   text: "{{name}} ye le fefem."
@@ -2020,11 +2028,11 @@ games.lines.other:
   status: draft
 games.lines.share:
   fr: Part d’entrée
-  text: Part d’entrée
+  text: Gege ɖe eme ƒe fe
   status: draft
 games.lines.dues:
   fr: Cotisation
-  text: Cotisation
+  text: Hamevi ƒe fe
   status: draft
 games.lines.commission:
   fr: Frais de vente
@@ -2044,7 +2052,7 @@ games.lines.loss:
   status: draft
 games.simulation.title:
   fr: Simulation
-  text: Simulation
+  text: Agbledede ƒe fefe
   status: draft
 games.simulation.cash:
   fr: En caisse
@@ -2200,11 +2208,11 @@ games.cooperative.saving:
   status: draft
 games.cooperative.share:
   fr: "Part d’entrée, une seule fois : {{amount}}"
-  text: "Part d’entrée, zi ɖeka ko: {{amount}}"
+  text: "Gege ɖe eme ƒe fe, zi ɖeka ko: {{amount}}"
   status: draft
 games.cooperative.dues:
   fr: "Cotisation : {{amount}}"
-  text: "Cotisation: {{amount}}"
+  text: "Hamevi ƒe fe: {{amount}}"
   status: draft
 games.cooperative.commission:
   fr: "Frais de vente : {{percent}}"
@@ -2534,6 +2542,10 @@ forum.topic.goneMessage:
   fr: Ce sujet a été signalé. Il n’est plus affiché.
   text: Wona nutsotso tso nyati sia ŋu. Megale dzedzem o.
   status: draft
+forum.topic.edited:
+  fr: Modifié
+  text: Wotrɔ asi le eŋu
+  status: draft
 forum.report.action:
   fr: Signaler
   text: Na nutsotso
@@ -2797,10 +2809,6 @@ library.openElsewhere:
 library.trouble.damagedTitle:
   fr: Ce fichier est abîmé
   text: Fael sia gblẽ
-  status: draft
-library.trouble.damagedMessage:
-  fr: Réessayez pour le télécharger de nouveau. Il faut le réseau.
-  text: Gadze agbagba be nàgahee ɖa anyi. Ehiã réseau.
   status: draft
 library.trouble.viewerTitle:
   fr: Le document ne s’affiche pas

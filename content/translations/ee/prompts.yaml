@@ -3,8 +3,8 @@ language:
   text: Woezɔ̃ ɖe Nuku me. Ka asi wò gbegbɔgblɔ ŋu. Fransegbe le etame. Eʋegbe le titina. Kabyègbe le ete.
   status: draft
 packs:
-  fr: Voici les cours. D'abord le riz, puis le cacao, puis les légumes. Touchez la flèche qui descend pour garder un cours dans le téléphone. Ensuite, il marche sans réseau.
-  text: Nusɔsrɔ̃awoe nye esi. Mɔlu le gbã, emegbe koko, emegbe amagbewo. Ka asi aŋutrɔ si trɔ ta ɖe anyi la ŋu be nàdzra nusɔsrɔ̃ aɖe ɖo ɖe kaƒomɔa me. Emegbe la, awɔ dɔ ne réseau meli o gɔ̃ hã.
+  fr: Voici les cours. D'abord le riz, puis le cacao, puis les légumes. Touchez la flèche qui descend pour garder un cours dans le téléphone. Ensuite, il marche sans réseau. Pour finir, touchez le grand bouton vert clair, en bas.
+  text: Nusɔsrɔ̃awoe nye esi. Mɔlu le gbã, emegbe koko, emegbe amagbewo. Ka asi aŋutrɔ si trɔ ta ɖe anyi la ŋu be nàdzra nusɔsrɔ̃ aɖe ɖo ɖe kaƒomɔa me. Emegbe la, awɔ dɔ ne réseau meli o gɔ̃ hã. Ne èwu enu la, ka asi bouton gã gbemu kɔkɔe si le ete la ŋu.
   status: draft
 home:
   fr: Vous êtes à l'accueil. Touchez le grand bouton vert clair pour apprendre. Le bouton rouge montre les premiers secours.
@@ -25,4 +25,8 @@ quizFailed:
 reviewDone:
   fr: La révision est finie. Touchez une image pour revoir une erreur, ou le bouton vert clair, en bas, pour continuer.
   text: Emetoto la wu enu. Ka asi nɔnɔmetata aɖe ŋu be nàgakpɔ vodada aɖe, alo ka asi bouton gbemu kɔkɔe si le ete la ŋu be nàyi edzi.
+  status: draft
+library:
+  fr: Voici des vidéos et des documents. Touchez la flèche qui descend pour en garder un dans le téléphone. Puis touchez le bouton vert clair pour l'ouvrir.
+  text: Videowo kple agbalẽwoe nye esi. Ka asi aŋutrɔ si trɔ ta ɖe anyi la ŋu be nàdzra ɖeka ɖo ɖe kaƒomɔa me. Emegbe ka asi bouton gbemu kɔkɔe la ŋu be nàʋui.
   status: draft

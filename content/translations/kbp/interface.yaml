@@ -234,6 +234,14 @@ packs.shared:
   fr: Vous avez ce cours dans une autre langue. Seul ce qui manque est téléchargé.
   text: Ŋwɛna kpɛlɩkʋʋ pʋnɛ kʋnʋŋ lɛɛkʋ taa. Mbʋ pɩkazaa yɔ ɖeke palakɩ télécharger.
   status: draft
+packs.repair:
+  fr: Réparer
+  text: Ñɔɔzɩ takayaɣ
+  status: draft
+packs.repairMessage:
+  fr: Un fichier est peut-être abîmé. Il faut le réseau pour le réparer. Rien n’est effacé.
+  text: Pɩtatɩlɩ, takayaɣ nakɛyɛ wɛɛkaa. Pɩpɔzʋʋ réseau se pɔñɔɔzɩ-kɛ. Patahɩzɩ pʋyʋ.
+  status: draft
 home.greeting:
   fr: Bonjour !
   text: Ña nɛ lɩʋ !
@@ -288,7 +296,7 @@ learn.continueLesson:
   status: draft
 learn.takeQuiz:
   fr: Faire le quiz
-  text: La quiz
+  text: La santaɖaʋ
   status: draft
 learn.getCourses:
   fr: Télécharger un cours
@@ -354,13 +362,9 @@ learn.brokenTitle:
   fr: La leçon ne s’ouvre pas
   text: Paapɩzɩɣ pokuli leçon
   status: draft
-learn.brokenMessage:
-  fr: Un fichier est peut-être abîmé. Vos résultats sont gardés.
-  text: Pɩtatɩlɩ, takayaɣ nakɛyɛ wɛɛkaa. Ñe-résultat waa kazɩɣ.
-  status: draft
-learn.repair:
-  fr: Réparer le cours
-  text: Ñɔɔzɩ kpɛlɩkʋʋ
+learn.voiceFailed:
+  fr: La voix ne marche pas
+  text: Nɔɔ ɛɛlakɩ tʋmɩyɛ
   status: draft
 player.play:
   fr: Écouter
@@ -392,7 +396,7 @@ player.speed:
   status: draft
 quiz.title:
   fr: Quiz
-  text: Quiz
+  text: Santaɖaʋ
   status: draft
 quiz.result:
   fr: Résultat
@@ -444,7 +448,7 @@ quiz.best:
   status: draft
 quiz.retake:
   fr: Refaire le quiz
-  text: Tasɩ quiz labʋ
+  text: Tasɩ santaɖaʋ labʋ
   status: draft
 quiz.mistakes:
   fr: À revoir
@@ -604,7 +608,7 @@ learners.symbols.moon:
   status: draft
 learners.symbols.heart:
   fr: Cœur
-  text: Cœur
+  text: Laŋɩyɛ
   status: draft
 learners.symbols.bicycle:
   fr: Vélo
@@ -840,7 +844,7 @@ farm.ledger.expense:
   status: draft
 farm.ledger.net:
   fr: Résultat
-  text: Résultat
+  text: Kɛzɛɣa yaa lesuu
   status: draft
 farm.ledger.upcoming:
   fr: "Dépenses prévues, pas encore comptées : {{amount}}"
@@ -1012,7 +1016,7 @@ farm.words.done:
   status: draft
 farm.words.ploughing:
   fr: Labour
-  text: Labour
+  text: Tɛtʋ cɔzʋʋ
   status: draft
 farm.words.sowing:
   fr: Semis
@@ -1028,7 +1032,7 @@ farm.words.fertilising:
   status: draft
 farm.words.treatment:
   fr: Traitement
-  text: Traitement
+  text: Pesticide ɖʋʋ
   status: draft
 farm.words.harvest:
   fr: Récolte
@@ -1068,7 +1072,7 @@ farm.words.vaccination:
   status: draft
 farm.words.deworming:
   fr: Vermifuge
-  text: Vermifuge
+  text: Sonzoowe kɔyɛ
   status: draft
 farm.words.weighing:
   fr: Pesée
@@ -1112,7 +1116,7 @@ farm.words.labour:
   status: draft
 farm.words.transport:
   fr: Transport
-  text: Transport
+  text: Nʋmɔʋ wobu
   status: draft
 farm.words.tools:
   fr: Outils
@@ -1176,7 +1180,7 @@ farm.fields.costFcfa:
   status: draft
 farm.fields.quantity:
   fr: Quantité
-  text: Quantité
+  text: Ɛzɩma pɩɖɔwa yɔ
   status: draft
 farm.fields.harvestKg:
   fr: Récolte en kilos
@@ -1184,7 +1188,7 @@ farm.fields.harvestKg:
   status: draft
 farm.fields.unit:
   fr: Unité
-  text: Unité
+  text: Kɩmaɣzʋʋ
   status: draft
 farm.fields.tag:
   fr: Numéro ou nom
@@ -1417,6 +1421,14 @@ farm.problems.linked:
 farm.problems.farmFull:
   fr: Le carnet est plein ({{records}} lignes). Faites une sauvegarde, puis supprimez d’anciennes cultures.
   text: Carnet suwa (caŋa {{records}}). Sɩɩ lɛɛzʋʋ, nɛ pʋwayɩ ŋhɩzɩ culture kɩbɩma.
+  status: draft
+farm.problems.overPlot:
+  fr: La parcelle est plus petite. Corrigez cette surface, ou celle de la parcelle.
+  text: Hayɩm tatalɩ mbʋ. Ñɔɔzɩ walanzɩ sɩnɛ, yaa hayɩm walanzɩ.
+  status: draft
+farm.problems.underCycle:
+  fr: Une culture de cette parcelle est plus grande. Corrigez d’abord sa surface.
+  text: Hayɩm pʋnɛ pɩ-taa culture nakʋyʋ kɩlɩ mbʋ. Calɩ nɛ ŋñɔɔzɩ kɩ-walanzɩ.
   status: draft
 contents.plots_one:
   fr: "{{count}} parcelle"
@@ -1850,10 +1862,6 @@ games.packDamagedTitle:
   fr: Les jeux ne s’ouvrent pas
   text: Paapɩzɩɣ pokuli aleɣya
   status: draft
-games.packDamaged:
-  fr: Un fichier est abîmé. Il faut le réseau pour le réparer. Vos parties sont gardées.
-  text: Takayaɣ nakɛyɛ wɛɛkaa. Pɩpɔzʋʋ réseau se pɔñɔɔzɩ-kɛ. Ña-partie waa kazɩɣ.
-  status: draft
 games.player:
   fr: C’est {{name}} qui joue.
   text: "{{name}} lakɩna aleɣya."
@@ -1968,7 +1976,7 @@ games.season.perHectare:
   status: draft
 games.season.risky:
   fr: Risqué avec cette météo
-  text: Météo kʋnɛ kɩpɩzɩɣ kɩwɛɛkɩ-pʋ
+  text: Ɛjaɖɛ yɔɔ wɛtʋ tʋnɛ tɩpɩzɩɣ tɩwɛɛkɩ-pʋ
   status: draft
 games.season.field:
   fr: "{{crop}}, {{area}}"
@@ -2008,7 +2016,7 @@ games.lines.fertiliser:
   status: draft
 games.lines.tillage:
   fr: Labour
-  text: Labour
+  text: Tɛtʋ cɔzʋʋ
   status: draft
 games.lines.labour:
   fr: Travail
@@ -2024,7 +2032,7 @@ games.lines.share:
   status: draft
 games.lines.dues:
   fr: Cotisation
-  text: Cotisation
+  text: Koobu hɛyʋʋ
   status: draft
 games.lines.commission:
   fr: Frais de vente
@@ -2032,7 +2040,7 @@ games.lines.commission:
   status: draft
 games.lines.net:
   fr: Résultat
-  text: Résultat
+  text: Kɛzɛɣa yaa lesuu
   status: draft
 games.lines.profit:
   fr: Bénéfice
@@ -2044,7 +2052,7 @@ games.lines.loss:
   status: draft
 games.simulation.title:
   fr: Simulation
-  text: Simulation
+  text: Haɖaʋ aleɣya
   status: draft
 games.simulation.cash:
   fr: En caisse
@@ -2088,7 +2096,7 @@ games.simulation.cost:
   status: draft
 games.simulation.expected:
   fr: "Vente par temps normal : {{amount}}"
-  text: "Pɛdʋʋ, yee météo ɛwɛ normal yɔ : {{amount}}"
+  text: "Pɛdʋʋ, yee ɛjaɖɛ yɔɔ wɛtʋ ɛwɛ normal yɔ : {{amount}}"
   status: draft
 games.simulation.left:
   fr: Il restera
@@ -2124,7 +2132,7 @@ games.simulation.baseYield:
   status: draft
 games.simulation.weatherFactor:
   fr: Météo
-  text: Météo
+  text: Ɛjaɖɛ yɔɔ wɛtʋ
   status: draft
 games.simulation.inputFactor:
   fr: Soins
@@ -2184,7 +2192,7 @@ games.cooperative.join:
   status: draft
 games.cooperative.sameSeason:
   fr: Même champ, même météo, même récolte. Cette fois, vous êtes membre.
-  text: Hayɩm, météo nɛ kʋmtʋ kɛ kʋɖʋm. Lɛɛlɛɛyɔ, ŋkɛ ɛgbɛyɛ koobu.
+  text: Hayɩm, ɛjaɖɛ yɔɔ wɛtʋ nɛ kʋmtʋ kɛ kʋɖʋm. Lɛɛlɛɛyɔ, ŋkɛ ɛgbɛyɛ koobu.
   status: draft
 games.cooperative.terms:
   fr: Les règles du groupe
@@ -2204,7 +2212,7 @@ games.cooperative.share:
   status: draft
 games.cooperative.dues:
   fr: "Cotisation : {{amount}}"
-  text: "Cotisation : {{amount}}"
+  text: "Koobu hɛyʋʋ : {{amount}}"
   status: draft
 games.cooperative.commission:
   fr: "Frais de vente : {{percent}}"
@@ -2304,7 +2312,7 @@ games.accounting.totals.expense:
   status: draft
 games.accounting.totals.net:
   fr: Résultat
-  text: Résultat
+  text: Kɛzɛɣa yaa lesuu
   status: draft
 games.accounting.sign:
   fr: Bénéfice ou perte ?
@@ -2312,7 +2320,7 @@ games.accounting.sign:
   status: draft
 games.accounting.statement:
   fr: Compte de résultat
-  text: Compte de résultat
+  text: Liidiye sʋʋ nɛ lɩʋ takayaɣ
   status: draft
 games.accounting.sum:
   fr: Combien en tout, en francs ?
@@ -2533,6 +2541,10 @@ forum.topic.goneTitle:
 forum.topic.goneMessage:
   fr: Ce sujet a été signalé. Il n’est plus affiché.
   text: Palabɩ signaler tɔm tʋnɛ. Paatasɩɣ-tʋ wɩlʋʋ.
+  status: draft
+forum.topic.edited:
+  fr: Modifié
+  text: Pɔñɔɔzaa
   status: draft
 forum.report.action:
   fr: Signaler
@@ -2797,10 +2809,6 @@ library.openElsewhere:
 library.trouble.damagedTitle:
   fr: Ce fichier est abîmé
   text: Takayaɣ kanɛ kɛwɛɛkaa
-  status: draft
-library.trouble.damagedMessage:
-  fr: Réessayez pour le télécharger de nouveau. Il faut le réseau.
-  text: Tasɩ maɣzʋʋ nɛ ŋtasɩ labʋ télécharger. Pɩpɔzʋʋ réseau.
   status: draft
 library.trouble.viewerTitle:
   fr: Le document ne s’affiche pas
