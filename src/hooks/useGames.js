@@ -6,19 +6,6 @@ import { resumeSave } from '../domain/games/games.js';
 import { selectBestScore, selectSave } from '../store/games/gameSelectors.js';
 import { playMove, startGame } from '../store/games/gameThunks.js';
 import { selectLearner } from '../store/learners/learnersSlice.js';
-import { readPackJson } from '../store/packs/packThunks.js';
-import { useLoad } from './useLoad.js';
-
-/** Reads the scenario files of the games pack, which are named by game. */
-export function useScenarios(fileNames) {
-  const dispatch = useDispatch();
-  return useLoad(
-    useCallback(async () => {
-      const read = async ([game, name]) => [game, await dispatch(readPackJson(name))];
-      return Object.fromEntries(await Promise.all(Object.entries(fileNames).map(read)));
-    }, [dispatch, fileNames]),
-  );
-}
 
 export const useBestScore = (game) => useSelector((state) => selectBestScore(state, game));
 

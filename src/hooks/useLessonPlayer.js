@@ -73,7 +73,6 @@ export function useLessonPlayer(lessons, { lessonId, cardId, shouldPlay, isWhole
     cardNumber,
     isPlaying: voice.isPlaying,
     hasFailed: voice.hasFailed,
-    hasEnded: Boolean(cursor.hasEnded),
     moveTo,
     turnTo: (number) => moveTo(sentences.indexOf(lesson.cards[number].sentences[0])),
     togglePlay: () => (voice.isPlaying ? voice.stop() : playFrom(cursor.hasEnded ? 0 : position)),

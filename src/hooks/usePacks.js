@@ -42,7 +42,6 @@ export function usePackDownload(id) {
     receivedBytes: useSelector((state) => selectReceivedBytes(state, id)),
     isOnline: useIsOnline(),
     onDownload: () => dispatch(downloadPack(id)),
-    onRepair: () => dispatch(downloadPack(id, { shouldVerify: true })),
     onPause: () => dispatch(pauseDownload(id)),
     onCancel: () => dispatch(cancelDownload(id)),
     onDelete: () => dispatch(deletePack(id)),

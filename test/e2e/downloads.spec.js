@@ -95,6 +95,21 @@ test('a captive portal’s page fails the download, and Retry completes it', asy
   await expect(card()).toContainText('Sur le téléphone', SLOWLY);
 });
 
+test('a disk that fills part-way says so, and Retry goes on once there is room', async ({
+  phone,
+  packServer,
+}) => {
+  packServer.intercept = async (request, response, next) => {
+    if (packServer.requests.length === 12) await phone.setFaults({ diskBytes: 0 });
+    next();
+  };
+  const { card, tap } = await startDownload(phone);
+  await expect(card()).toContainText('Le téléphone est plein.');
+  await phone.setFaults({ diskBytes: undefined });
+  await tap('Réessayer');
+  await expect(card()).toContainText('Sur le téléphone', SLOWLY);
+});
+
 test('a silent server ends in Resume', async ({ phone, packServer }) => {
   await phone.context.clock.install();
   stallAfter(packServer, 3);

@@ -69,7 +69,7 @@ test('the simulation is played to its score offline, and its figures add up', as
   await expect(player.find('slot-1')).toContainText('Terminée');
 });
 
-test('slot 2 keeps its season, balance and weather through a kill', async ({ phone }) => {
+test('check 10: slot 2 keeps its season, balance and weather through a kill', async ({ phone }) => {
   const player = await startOffline(phone, 'simulation', 2);
   async function killAndContinue() {
     await phone.open();
@@ -236,7 +236,7 @@ test('a damaged save says so, and its slot can be used again', async ({ phone })
   await expect(player.find('turn')).toContainText('Saison 1 sur 8');
 });
 
-test('a lost scenario file gives a message, and Retry fetches it again', async ({
+test('a lost scenario file gives a message, and Repair fetches it again', async ({
   phone,
   packServer,
 }) => {
@@ -249,6 +249,6 @@ test('a lost scenario file gives a message, and Retry fetches it again', async (
   await phone.open();
   await phone.tap('Jeux');
   await expect(phone.text('Les jeux ne s’ouvrent pas')).toBeVisible();
-  await phone.tap('Réessayer');
+  await phone.tap('Réparer');
   await expect(phone.button(SCENARIOS.simulation.title)).toBeVisible();
 });

@@ -26,6 +26,8 @@ test('check 1: in airplane mode a rice lesson shows in Ewé, labelled, over its 
   expect(first.text).toMatch(/[ɖɛƒɣŋɔʋ]/);
   await phone.start({ language: 'ee', packs: ['rice-ee'] });
   await phone.setOffline(true);
+  await phone.open();
+  await expect(phone.text(phone.t('common.offline'))).toBeVisible();
   await openLesson(phone, lesson);
 
   await expect(shown(phone, 'current-sentence')).toHaveText(first.text + first.french);

@@ -1,8 +1,8 @@
+import { damageFiles } from './support/damageFiles.js';
 import { expect, test } from './support/fixtures.js';
 import {
   cardButton,
   cardOf,
-  damageFiles,
   drawnPage,
   expectVideoPast,
   openItem,
@@ -193,7 +193,7 @@ for (const [id, extension, expectOpen] of [
   [SHEET, '.pdf', (phone) => expect(drawnPage(phone)).toBeVisible()],
   [VIDEO, '.mp4', (phone) => expectVideoPast(phone, 0.3)],
 ]) {
-  test(`a ${extension} damaged on the phone gives a message, and Retry repairs it`, async ({
+  test(`a ${extension} damaged on the phone gives a message, and Repair mends it`, async ({
     phone,
   }) => {
     await openLibrary(phone, [id]);
@@ -201,10 +201,10 @@ for (const [id, extension, expectOpen] of [
     await openItem(phone, id);
     await expect(phone.text('Ce fichier est abîmé')).toBeVisible();
     await phone.setFaults({ diskBytes: 2e6 });
-    await phone.tap('Réessayer');
+    await phone.tap('Réparer');
     await expect(phone.text('Le téléphone est plein.')).toBeVisible();
     await phone.setFaults({ diskBytes: 2e9 });
-    await phone.tap('Réessayer');
+    await phone.tap('Réparer');
     await expectOpen(phone);
   });
 }

@@ -38,6 +38,23 @@ test('each screen on the way speaks, with no download and no connection', async 
   }
 });
 
+test('the Library says how to use it', async ({ phone }) => {
+  await phone.start();
+  await phone.tap('Bibliothèque');
+  await expect(phone.page.getByRole('radio', { name: 'Cacao' })).toBeVisible();
+  await expectPrompt(phone);
+});
+
+test('first aid whose voice fails keeps its text, and offers no download', async ({ phone }) => {
+  await phone.context.route(/\.(ogg|m4a)/, (route) => route.abort());
+  await phone.start();
+  await phone.tap('Premiers secours');
+  await shown(phone, 'first-aid-card').filter({ hasText: 'yeux' }).click();
+  await expect(phone.page.getByRole('alert')).toContainText('La voix ne marche pas');
+  await expect(phone.page.getByRole('alert').getByRole('button')).toHaveCount(0);
+  await expect(sentence(phone)).toContainText('yeux');
+});
+
 test('first aid speaks two taps from Home, with no download and no connection', async ({
   phone,
 }) => {

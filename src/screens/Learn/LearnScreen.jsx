@@ -5,6 +5,7 @@ import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import CardList from '../../components/CardList.jsx';
 import ContinueCard from '../../components/ContinueCard.jsx';
+import EmptyState from '../../components/EmptyState.jsx';
 import Row from '../../components/Row.jsx';
 import SpeakerButton from '../../components/SpeakerButton.jsx';
 import { space } from '../../constants/layout.js';
@@ -12,7 +13,6 @@ import { useDueReviewCount, useNextStep } from '../../hooks/useNextStep.js';
 import { useSpokenPrompt } from '../../hooks/useSpokenPrompt.js';
 import { selectCourses } from '../../store/lessons/courseSelectors.js';
 import CourseSection from './course/CourseSection.jsx';
-import NoCourses from './NoCourses.jsx';
 import TimelyLessons from './TimelyLessons.jsx';
 
 const renderCourse = ({ item }) => <CourseSection course={item} />;
@@ -67,7 +67,14 @@ export default function LearnScreen({ navigation }) {
       initialNumToRender={1}
       renderItem={renderCourse}
       ListHeaderComponent={header}
-      ListEmptyComponent={NoCourses}
+      ListEmptyComponent={
+        <EmptyState
+          icon="school-outline"
+          title={t('learn.emptyTitle')}
+          message={t('welcome.packsHint')}
+          action={download}
+        />
+      }
       ListFooterComponent={
         courses.length > 0 ? <Button isLarge variant="secondary" {...download} /> : null
       }

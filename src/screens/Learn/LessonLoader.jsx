@@ -1,7 +1,7 @@
 import Loading from '../../components/Loading.jsx';
 import Screen from '../../components/Screen.jsx';
 import { useThunkValue } from '../../hooks/useThunkValue.js';
-import LessonUnavailable from './LessonUnavailable.jsx';
+import CourseRepair from './CourseRepair.jsx';
 
 /** Dispatches `read(lessonId)` and hands the result to its child, a function. */
 export default function LessonLoader({ read, lessonId, children }) {
@@ -9,7 +9,7 @@ export default function LessonLoader({ read, lessonId, children }) {
   if (value) return children(value);
   return hasFailed ? (
     <Screen>
-      <LessonUnavailable lessonId={lessonId} />
+      <CourseRepair lessonId={lessonId} />
     </Screen>
   ) : (
     <Loading />

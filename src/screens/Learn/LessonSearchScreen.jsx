@@ -10,7 +10,7 @@ import { space } from '../../constants/layout.js';
 import { searchLessons } from '../../domain/learn/search.js';
 import { useThunkValue } from '../../hooks/useThunkValue.js';
 import { buildSearchIndex } from '../../store/lessons/searchThunks.js';
-import LessonUnavailable from './LessonUnavailable.jsx';
+import CourseRepair from './CourseRepair.jsx';
 import LineText from './LineText.jsx';
 import PictureCard from './PictureCard.jsx';
 
@@ -21,7 +21,7 @@ export default function LessonSearchScreen({ navigation }) {
   const results = useMemo(() => index && searchLessons(index, query), [index, query]);
 
   function renderNothing() {
-    if (hasFailed) return <LessonUnavailable />;
+    if (hasFailed) return <CourseRepair />;
     if (!index) return <Loading />;
     const kind = results ? 'none' : 'hint';
     return (
@@ -53,7 +53,6 @@ export default function LessonSearchScreen({ navigation }) {
       <CardList
         key={query}
         data={results}
-
         renderItem={renderResult}
         ListEmptyComponent={renderNothing()}
       />

@@ -28,7 +28,7 @@ export default function ItemCard({ id, onOpen }) {
     <Card testID={`pack-${id}`} icon={icons.card} title={pack.title}>
       <ItemLanguage pack={pack} />
       <InfoRow icon={icons.length}>{describeLength(t, pack)}</InfoRow>
-      {pack.isInstalled && onOpen && (
+      {pack.isInstalled && (
         <Button
           isLarge
           icon={icons.open}

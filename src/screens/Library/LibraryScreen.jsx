@@ -1,16 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.jsx';
 import CardList from '../../components/CardList.jsx';
 import ChoiceChips from '../../components/ChoiceChips.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import PackListState from '../../components/PackListState.jsx';
+import Row from '../../components/Row.jsx';
 import Screen from '../../components/Screen.jsx';
+import SpeakerButton from '../../components/SpeakerButton.jsx';
 import { space } from '../../constants/layout.js';
 import { TOPIC_ICONS } from '../../constants/topics.js';
 import { arrangeShelves, KEPT_SHELF, shouldOpenOnKept } from '../../domain/library/shelves.js';
 import { useIsOnline } from '../../hooks/useDeviceState.js';
 import { usePackList } from '../../hooks/usePacks.js';
+import { useSpokenPrompt } from '../../hooks/useSpokenPrompt.js';
 import ItemCard from './ItemCard.jsx';
 
 const ROUTES = { pdf: 'Document', video: 'Video' };
@@ -28,6 +32,7 @@ export default function LibraryScreen({ navigation }) {
   const { t } = useTranslation();
   const list = usePackList();
   const isOnline = useIsOnline();
+  const prompt = useSpokenPrompt('library');
   const [shelfId, setShelfId] = useState(
     shouldOpenOnKept(list.packs, isOnline) ? KEPT_SHELF : null,
   );
@@ -49,6 +54,10 @@ export default function LibraryScreen({ navigation }) {
       )}
       ListHeaderComponent={
         <View style={styles.header}>
+          <Row isSpread>
+            <AppText variant="heading">{t('library.theme')}</AppText>
+            <SpeakerButton {...prompt} />
+          </Row>
           <ChoiceChips
             label={t('library.theme')}
             options={shelves.map(({ id }) => describeShelf(t, id))}

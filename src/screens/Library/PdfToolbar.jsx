@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText.jsx';
 import IconButton from '../../components/IconButton.jsx';
@@ -13,9 +13,11 @@ export default function PdfToolbar({ view, onTurn, onZoom }) {
   const { page = 0, pageCount = 0, isSmallest = true, isLargest = true } = view ?? {};
   return (
     <Row shouldWrap style={[styles.bar, { paddingBottom: insets.bottom + space.sm }]}>
-      <AppText variant="label" isCentered aria-live="polite" style={styles.place}>
-        {view ? t('library.page', { page, total: pageCount }) : t('common.loading')}
-      </AppText>
+      <View aria-live="polite" style={styles.place}>
+        <AppText variant="label" isCentered>
+          {view ? t('library.page', { page, total: pageCount }) : t('common.loading')}
+        </AppText>
+      </View>
       <IconButton
         icon="chevron-back"
         ground={colors.lime}

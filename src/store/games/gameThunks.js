@@ -1,9 +1,16 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { applyMove, GAMES, resumeSave } from '../../domain/games/games.js';
 import { selectLearnerId } from '../learners/learnersSlice.js';
+import { readPackJson } from '../packs/packThunks.js';
 import { saveChange } from '../persistence/persistenceThunks.js';
 import { selectSave } from './gameSelectors.js';
 import { gameSaved } from './gamesSlice.js';
+
+/** Reads the scenario files of the games pack, which are named by game. */
+export const readScenarios = (fileNames) => async (dispatch) => {
+  const read = async ([game, name]) => [game, await dispatch(readPackJson(name))];
+  return Object.fromEntries(await Promise.all(Object.entries(fileNames).map(read)));
+};
 
 const saveGame =
   (game, slot, state) =>

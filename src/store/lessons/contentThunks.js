@@ -14,4 +14,4 @@ export const readBuiltIn = () => async (dispatch, getState) => {
 export const locateFile =
   (name) =>
   async (dispatch, getState, { files }) =>
-    builtInFiles[name] ?? { uri: await files.uri(packPath(name)) };
+    name && (builtInFiles[name] ?? { uri: await files.uri(packPath(name)) });

@@ -1,11 +1,11 @@
 import { FIRST_AID_ID } from '../../domain/learn/courses.js';
 import { isForeign, lessonInFrench, listSentences } from '../../domain/learn/lessonText.js';
-import { downloadPack, readPackJson } from '../packs/packThunks.js';
+import { readPackJson } from '../packs/packThunks.js';
 import { speak } from '../playback/playbackThunks.js';
 import { finishListening, keepPlace } from '../progress/progressThunks.js';
 import { selectLanguage } from '../settings/settingsSlice.js';
 import { readBuiltIn } from './contentThunks.js';
-import { selectCourseOfLesson, selectCourses, selectLessonOutlines } from './courseSelectors.js';
+import { selectLessonOutlines } from './courseSelectors.js';
 
 /** All the lessons of the module that holds this one. */
 export const readModuleOf = (lessonId) => async (dispatch, getState) => {
@@ -18,19 +18,6 @@ export const readModuleOf = (lessonId) => async (dispatch, getState) => {
 
 export const readLesson = (lessonId) => async (dispatch) =>
   (await dispatch(readModuleOf(lessonId))).find(({ id }) => id === lessonId);
-
-/**
- * Fetches again the damaged files of a lesson's course, or of every course if none is named.
- * Resolves with the shortfall if there is no room to.
- */
-export const repairCourseOf = (lessonId) => async (dispatch, getState) => {
-  const course = selectCourseOfLesson(getState(), lessonId);
-  for (const { packId } of course ? [course] : selectCourses(getState())) {
-    const shortfall = await dispatch(downloadPack(packId, { shouldVerify: true }));
-    if (shortfall) return shortfall;
-  }
-  return null;
-};
 
 /**
  * Plays the lessons one after another, the first from its sentence number `from`. It needs neither

@@ -29,7 +29,7 @@ export const refreshPackList =
 
 /**
  * Downloads, resumes, retries or updates a pack. Resolves once it is queued, or with the shortfall
- * if it would not fit. `shouldVerify` repairs an installed pack whose files no longer open.
+ * if it would not fit. `shouldVerify` also checks the files that the phone holds.
  */
 export const downloadPack =
   (id, { shouldVerify = false } = {}) =>
@@ -55,6 +55,14 @@ export const downloadPack =
     downloadQueue.wake();
     return null;
   };
+
+/** Fetches again the damaged files of these packs. Resolves with the shortfall if there is no room. */
+export const repairPacks = (ids) => async (dispatch) => {
+  const shortfalls = await Promise.all(
+    ids.map((id) => dispatch(downloadPack(id, { shouldVerify: true }))),
+  );
+  return shortfalls.find(Boolean);
+};
 
 export const pauseDownload =
   (id) =>

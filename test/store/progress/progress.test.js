@@ -128,11 +128,19 @@ test('progress follows lessons through an update and a new download', async () =
   app.takeQuiz(A, 8);
   app.takeQuiz(B, 9);
   expect(percent()).toBe(50);
+
+  async function installUpdate() {
+    await app.install([sampleLesson('a', { sentences: ['Autrement dit.'] }), C, D, B, E]);
+    expect([percent(), app.progress(A), app.progress(B)]).toMatchObject([
+      40,
+      { completed: true, bestQuizScore: 80 },
+      { completed: true, bestQuizScore: 90 },
+    ]);
+  }
+  await installUpdate();
   app.do(packActions.packDeleted('rice-fr'));
-  await app.install([sampleLesson('a', { sentences: ['Autrement dit.'] }), C, D, B, E]);
-  expect([percent(), app.progress(A).bestQuizScore, app.progress(B).bestQuizScore]).toEqual([
-    40, 80, 90,
-  ]);
+  await app.kill();
+  await installUpdate();
 });
 
 test('the next step goes from a lesson to its quiz, then on, then back to what was skipped', async () => {

@@ -87,7 +87,7 @@ export default function SowingView({ scenario, state, play, banner, crop, onChan
   return (
     <Screen banner={banner} footer={footer}>
       <Row shouldWrap isSpread>
-        <Row style={styles.crop}>
+        <Row>
           <CropIcon name={crop.icon} />
           <AppText role="heading" variant="title">
             {crop.name}
@@ -120,4 +120,4 @@ export default function SowingView({ scenario, state, play, banner, crop, onChan
   );
 }
 
-const styles = StyleSheet.create({ crop: { maxWidth: '100%' }, options: { gap: space.sm } });
+const styles = StyleSheet.create({ options: { gap: space.sm } });

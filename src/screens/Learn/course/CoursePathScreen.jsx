@@ -7,7 +7,6 @@ import ContentTitle from '../../../components/ContentTitle.jsx';
 import { space } from '../../../constants/layout.js';
 import { selectCourse } from '../../../store/lessons/courseSelectors.js';
 import { selectProgress } from '../../../store/progress/progressSelectors.js';
-import NoCourses from '../NoCourses.jsx';
 import PassedBar from './PassedBar.jsx';
 import PathStep from './PathStep.jsx';
 
@@ -17,7 +16,8 @@ export default function CoursePathScreen({ navigation, route }) {
   const { topic, moduleId } = route.params;
   const course = useSelector((state) => selectCourse(state, topic));
   const progress = useSelector(selectProgress);
-  const modules = course?.modules.filter(({ id }) => !moduleId || id === moduleId) ?? [];
+  const chosen = course.modules.find(({ id }) => id === moduleId);
+  const modules = chosen ? [chosen] : course.modules;
   const next = modules.flatMap(({ lessons }) => lessons).find(({ id }) => !progress[id]?.completed);
 
   const renderModule = ({ item: { lessons, ...titles } }) => (
@@ -54,14 +54,7 @@ export default function CoursePathScreen({ navigation, route }) {
     </View>
   );
 
-  return (
-    <CardList
-      data={modules}
-      initialNumToRender={1}
-      renderItem={renderModule}
-      ListEmptyComponent={NoCourses}
-    />
-  );
+  return <CardList data={modules} initialNumToRender={1} renderItem={renderModule} />;
 }
 
 const styles = StyleSheet.create({ module: { gap: space.sm, paddingBottom: space.md } });

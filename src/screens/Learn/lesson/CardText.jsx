@@ -8,8 +8,8 @@ import Touchable from '../../../components/Touchable.jsx';
 import { colors } from '../../../constants/colors.js';
 import { space, target } from '../../../constants/layout.js';
 import { useFollowScroll } from '../../../hooks/useFollowScroll.js';
+import CourseRepair from '../CourseRepair.jsx';
 import LessonLabels from '../LessonLabels.jsx';
-import LessonUnavailable from '../LessonUnavailable.jsx';
 import LineText from '../LineText.jsx';
 import TaskCheck from './TaskCheck.jsx';
 
@@ -29,7 +29,7 @@ export default function CardText({ card, player }) {
 
   return (
     <ScrollView style={styles.scroll} contentContainerStyle={styles.content} {...scroller}>
-      {player.hasFailed && <LessonUnavailable lessonId={lesson.id} />}
+      {player.hasFailed && <CourseRepair isVoice lessonId={lesson.id} />}
       <Row>
         <Icon name={KIND_ICONS[card.kind] ?? 'book'} size={18} color={colors.forestLight} />
         <ContentTitle of={isFirstCard ? lesson : { title: heading }} color={colors.forestLight} />

@@ -17,7 +17,8 @@ export default function PositionBar({ player: { lesson, sentences, position, mov
         {formatDuration(position === 0 ? 0 : (sentences[position].cue?.[0] ?? 0))}
       </AppText>
       <Slider
-        aria-label={t('player.position')}
+        // The native slider drops aria-label.
+        accessibilityLabel={t('player.position')}
         aria-valuemin={0}
         aria-valuemax={last}
         aria-valuenow={position}

@@ -13,9 +13,9 @@ import { DOUBLE_TAP_MS } from '../../../constants/timing.js';
 import { arrangeOptions, rightOption } from '../../../domain/learn/quiz.js';
 import { useFollowScroll } from '../../../hooks/useFollowScroll.js';
 import { useVoice } from '../../../hooks/useVoice.js';
+import CourseRepair from '../CourseRepair.jsx';
 import LessonLabels from '../LessonLabels.jsx';
 import LessonPicture from '../LessonPicture.jsx';
-import LessonUnavailable from '../LessonUnavailable.jsx';
 import LineText from '../LineText.jsx';
 import Explanation from './Explanation.jsx';
 import OptionButton from './OptionButton.jsx';
@@ -81,7 +81,7 @@ export default function QuestionView({ lesson, question, seed, number, total, on
         </View>
         <AppText variant="tag">{`${number} / ${total}`}</AppText>
       </Row>
-      {voice.hasFailed && <LessonUnavailable lessonId={lesson.id} />}
+      {voice.hasFailed && <CourseRepair isVoice lessonId={lesson.id} />}
       <LessonLabels lesson={lesson} voice={lesson.quizVoice} />
       <View
         style={[styles.prompt, voice.lineId === prompt.id && styles.spoken]}

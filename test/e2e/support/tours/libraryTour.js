@@ -1,13 +1,6 @@
 import { expect } from '@playwright/test';
-import {
-  cardButton,
-  damageFiles,
-  drawnPage,
-  expectVideoPast,
-  openItem,
-  SHEET,
-  VIDEO,
-} from '../library.js';
+import { damageFiles } from '../damageFiles.js';
+import { cardButton, drawnPage, expectVideoPast, openItem, SHEET, VIDEO } from '../library.js';
 
 export async function tourLibrary(phone, visit) {
   const tap = (key) => phone.tap(phone.t(key));
@@ -34,7 +27,7 @@ export async function tourLibrary(phone, visit) {
   await expect(phone.button(phone.t('library.openElsewhere'))).toBeVisible();
   await visit('library-damaged');
   await phone.setOffline(true);
-  await tap('common.retry');
+  await tap('packs.repair');
   await expect(phone.text(phone.t('packs.waiting'))).toBeVisible();
   await visit('library-repair-waiting');
   await phone.setOffline(false);
@@ -46,6 +39,10 @@ export async function tourLibrary(phone, visit) {
   await visit('library-document-zoomed');
   await phone.back();
 
+  await phone.setOffline(true);
+  await expect(phone.text(phone.t('packs.listOffline'))).toBeVisible();
+  await visit('library-offline');
+  await phone.setOffline(false);
   await showKept();
   await cardButton(phone, SHEET, 'common.delete').click();
   await visit('library-delete');
