@@ -7,23 +7,22 @@ import {
 } from './support/inspectScreen.js';
 import { tourFarm } from './support/tours/farmTour.js';
 import { tourForum } from './support/tours/forumTour.js';
-import { tourGames } from './support/tours/gamesTour.js';
-import { tourLearn } from './support/tours/learnTour.js';
+import { tourDamagedGames, tourGames } from './support/tours/gamesTour.js';
+import { tourFinishedCourse, tourLearn } from './support/tours/learnTour.js';
 import { tourLibrary } from './support/tours/libraryTour.js';
 import { tourDamage, tourRescue, tourSettings } from './support/tours/settingsTour.js';
+import { tourWelcome } from './support/tours/welcomeTour.js';
 
 // Every screen and state. Their screenshots are left in .cache/e2e/shots/ to be looked at.
 // NUKU_FULL_TOUR=1 adds Ewé and Kabyè at 360 dp, and pictures of what lies below the fold.
 const IS_FULL_TOUR = process.env.NUKU_FULL_TOUR === '1';
 
 const TOURS = {
-  Learn: tourLearn,
-  Games: tourGames,
-  Forum: tourForum,
-  Library: tourLibrary,
-  async 'My Farm and Settings'(phone, visit) {
-    for (const tour of [tourFarm, tourSettings, tourRescue, tourDamage]) await tour(phone, visit);
-  },
+  Learn: [tourLearn, tourFinishedCourse],
+  Games: [tourGames, tourDamagedGames],
+  Forum: [tourForum],
+  Library: [tourLibrary],
+  'My Farm and Settings': [tourFarm, tourSettings, tourRescue, tourDamage],
 };
 const LANGUAGES = ['fr', 'ee', 'kbp'];
 const DISPLAYS = [
@@ -35,7 +34,7 @@ const DISPLAYS = [
   ...LANGUAGES.map((language) => ({ language, width: 320, fontScale: 2 })),
 ];
 
-for (const [area, tour] of Object.entries(TOURS)) {
+for (const [area, tours] of Object.entries(TOURS)) {
   for (const { language, width, fontScale } of DISPLAYS) {
     test(`${area} holds in ${language} at ${width} dp with ${100 * fontScale}% text`, async ({
       newPhone,
@@ -64,10 +63,8 @@ for (const [area, tour] of Object.entries(TOURS)) {
           await scrollThrough(phone.page, (part) => phone.shoot(`${shot}.part${part}`));
       }
 
-      await phone.start(
-        area === 'Learn' ? { language, packs: [`rice-${language}`], visit } : { language },
-      );
-      await tour(phone, visit);
+      await (area === 'Learn' ? tourWelcome(phone, visit, language) : phone.start({ language }));
+      for (const tour of tours) await tour(phone, visit);
       expect([...hosts]).toEqual(['127.0.0.1']);
     });
   }

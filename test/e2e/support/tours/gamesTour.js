@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { SCENARIOS } from '../../../support/gameScenarios.js';
+import { damageFiles } from '../damageFiles.js';
 import { createPlayer } from '../gamePlayer.js';
 
 async function tourSimulation(phone, player, visit) {
@@ -88,4 +89,12 @@ export async function tourGames(phone, visit) {
     await phone.back();
   }
   await phone.back();
+}
+
+/** Needs the games pack, and damages it. */
+export async function tourDamagedGames(phone, visit) {
+  await damageFiles(phone, '.json');
+  await phone.tap(phone.t('home.games'));
+  await expect(phone.text(phone.t('games.packDamagedTitle'))).toBeVisible();
+  await visit('games-damaged');
 }
