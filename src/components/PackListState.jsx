@@ -24,7 +24,7 @@ export default function PackListState({ isEmpty, isLoading, isUnreachable, refre
   return (
     <EmptyState
       icon="cloud-outline"
-      title={t('packs.title')}
+      title={t('search.noneTitle')}
       message={t('packs.listEmpty')}
       action={retry}
     />

@@ -69,7 +69,7 @@ test('the simulation is played to its score offline, and its figures add up', as
   await expect(player.find('slot-1')).toContainText('Terminée');
 });
 
-test('check 10: slot 2 keeps its season, balance and weather through a kill', async ({ phone }) => {
+test('slot 2 keeps its season, balance and weather through a kill', async ({ phone }) => {
   const player = await startOffline(phone, 'simulation', 2);
   async function killAndContinue() {
     await phone.open();
@@ -114,10 +114,10 @@ test('sowing needs the cash and a working disk, and overwriting a slot asks firs
   await expect(player.find('weather')).toBeVisible();
 
   await phone.back();
-  await phone.tap('Recommencer : Partie 1');
+  await phone.tap('Rejouer : Partie 1');
   await phone.tap('Annuler');
   await expect(player.find('slot-1')).toContainText('1 500 F');
-  await phone.tap('Recommencer : Partie 1');
+  await phone.tap('Rejouer : Partie 1');
   await phone.tap('Effacer et rejouer');
   await expect(player.find('turn')).toContainText('300 000 F');
 });
@@ -231,7 +231,7 @@ test('a damaged save says so, and its slot can be used again', async ({ phone })
   await phone.open();
   await player.openSlots('simulation');
   await expect(player.find('slot-1')).toContainText('Cette partie est abîmée');
-  await phone.tap('Recommencer : Partie 1');
+  await phone.tap('Rejouer : Partie 1');
   await phone.tap('Effacer et rejouer');
   await expect(player.find('turn')).toContainText('Saison 1 sur 8');
 });

@@ -102,6 +102,14 @@ trouble.goHome:
   fr: Aller à l’accueil
   text: Yi aƒeme
   status: draft
+trouble.damagedAtLaunch:
+  fr: Des données sont abîmées. Nuku peut les effacer et continuer. Vous pourrez ensuite reprendre une copie.
+  text: Nyatakaka aɖewo gblẽ. Nuku ate ŋu atutu wo ɖa ayi edzi. Emegbe àte ŋu agbugbɔ copie aɖe axɔ.
+  status: draft
+trouble.dropDamage:
+  fr: Effacer ce qui est abîmé
+  text: Tutu nu si gblẽ la ɖa
+  status: draft
 topics.rice:
   fr: Riz
   text: Mɔlu
@@ -135,8 +143,8 @@ welcome.draftNotice:
   text: Mɔ̃e ɖe gbe sia gɔme. Vodadawo ate ŋu anɔ eme.
   status: draft
 packs.title:
-  fr: Téléchargements
-  text: Nuwo hehe ɖa anyi
+  fr: Cours et jeux
+  text: Nusɔsrɔ̃wo kple fefewo
   status: draft
 packs.download:
   fr: Télécharger
@@ -167,7 +175,7 @@ packs.progress:
   text: "{{received}} le {{total}} me"
   status: draft
 packs.waiting:
-  fr: Le téléchargement reprendra quand le réseau reviendra.
+  fr: Cela reprendra quand le réseau reviendra.
   text: Ne réseau gava la, agayi edzi ahee ɖa anyi.
   status: draft
 packs.interrupted:
@@ -211,8 +219,8 @@ packs.deleteItemMessage:
   text: Àhiã réseau hafi agahee ɖa anyi.
   status: draft
 packs.listOffline:
-  fr: Allumez les données mobiles ou le Wi-Fi pour voir ce que vous pouvez télécharger.
-  text: Ʋu données mobiles alo Wi-Fi be nàkpɔ nu siwo nàte ŋu ahe ɖa anyi.
+  fr: Allumez les données mobiles ou le Wi-Fi pour télécharger.
+  text: Ʋu données mobiles alo Wi-Fi be nàte ŋu ahe nu ɖa anyi.
   status: draft
 packs.listEmpty:
   fr: Il n’y a encore rien à télécharger.
@@ -509,10 +517,6 @@ completion.standing:
 search.title:
   fr: Chercher
   text: Dii
-  status: draft
-search.label:
-  fr: Chercher un mot
-  text: Di nya aɖe
   status: draft
 search.hintTitle:
   fr: Que cherchez-vous ?
@@ -1927,7 +1931,7 @@ games.slots.start:
   text: Fefe yeye
   status: draft
 games.slots.restart:
-  fr: Recommencer
+  fr: Rejouer
   text: Gadze egɔme
   status: draft
 games.slots.savedOn:

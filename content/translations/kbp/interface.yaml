@@ -102,6 +102,14 @@ trouble.goHome:
   fr: Aller à l’accueil
   text: Wolo talɩ ɖeu ɖeɖe
   status: draft
+trouble.damagedAtLaunch:
+  fr: Des données sont abîmées. Nuku peut les effacer et continuer. Vous pourrez ensuite reprendre une copie.
+  text: Kiheyitu natʋyʋ wɛɛkaa. Nuku pɩzɩɣ ɛhɩzɩ-tʋ nɛ ewolo ɛsɩndaa. Pʋwayɩ lɛ, ŋpɩzɩɣ ŋkitina lɛɛzʋʋ.
+  status: draft
+trouble.dropDamage:
+  fr: Effacer ce qui est abîmé
+  text: Hɩzɩ mbʋ pɩwɛɛkaa yɔ
+  status: draft
 topics.rice:
   fr: Riz
   text: Mɔʋ
@@ -135,8 +143,8 @@ welcome.draftNotice:
   text: Machine ɖɛzɩna tɔm tʋnɛ. Yiɣduu pɩzɩɣ pɩwɛɛ tɩ-taa.
   status: draft
 packs.title:
-  fr: Téléchargements
-  text: Téléchargements
+  fr: Cours et jeux
+  text: Kpɛlɩkʋʋ nɛ aleɣya
   status: draft
 packs.download:
   fr: Télécharger
@@ -167,8 +175,8 @@ packs.progress:
   text: "{{received}} / {{total}}"
   status: draft
 packs.waiting:
-  fr: Le téléchargement reprendra quand le réseau reviendra.
-  text: Réseau pɩsaa lɛ, téléchargement kaɣ wobu ɛsɩndaa.
+  fr: Cela reprendra quand le réseau reviendra.
+  text: Réseau pɩsaa lɛ, pɩkaɣ wobu ɛsɩndaa.
   status: draft
 packs.interrupted:
   fr: Le serveur ne répond pas. Ce qui est déjà reçu est gardé.
@@ -211,8 +219,8 @@ packs.deleteItemMessage:
   text: Se ŋtasɩ labʋ télécharger lɛ, pɩkaɣ pɔzʋʋ réseau.
   status: draft
 packs.listOffline:
-  fr: Allumez les données mobiles ou le Wi-Fi pour voir ce que vous pouvez télécharger.
-  text: Kuli données mobiles yaa Wi-Fi, nɛ ŋna mbʋ ŋpɩzɩɣ ŋla télécharger yɔ.
+  fr: Allumez les données mobiles ou le Wi-Fi pour télécharger.
+  text: Se ŋla télécharger lɛ, kuli données mobiles yaa Wi-Fi.
   status: draft
 packs.listEmpty:
   fr: Il n’y a encore rien à télécharger.
@@ -509,10 +517,6 @@ completion.standing:
 search.title:
   fr: Chercher
   text: Ñɩnɩ
-  status: draft
-search.label:
-  fr: Chercher un mot
-  text: Ñɩnɩ tɔm piye
   status: draft
 search.hintTitle:
   fr: Que cherchez-vous ?
@@ -1927,7 +1931,7 @@ games.slots.start:
   text: Partie kɩfalʋʋ
   status: draft
 games.slots.restart:
-  fr: Recommencer
+  fr: Rejouer
   text: Tasɩ paɣzʋʋ
   status: draft
 games.slots.savedOn:

@@ -47,7 +47,7 @@ export default function LessonSearchScreen({ navigation }) {
   return (
     <>
       <View style={styles.box}>
-        <SearchBox autoFocus label={t('search.label')} value={query} onChangeText={setQuery} />
+        <SearchBox autoFocus label={t('search.title')} value={query} onChangeText={setQuery} />
       </View>
       {/* A new list for each query starts at the top and draws only its first screenful at once. */}
       <CardList
