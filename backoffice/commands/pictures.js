@@ -1,26 +1,22 @@
-import { writeFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-import { parseArgs } from 'node:util';
+import { ContentError } from '../content/faults.js';
+import { writeWhole } from '../content/files.js';
+import { runCommand } from '../content/runCommand.js';
 import { drawContactSheet } from '../pictures/contactSheet.js';
 import { listParts } from '../pictures/listParts.js';
 
-const USAGE = `Usage: npm run pictures -- <folder | folder/name>... --out sheet.png
-       npm run pictures -- <parts | parts/name>... [--out sheet.png]`;
-const contentDir = fileURLToPath(new URL('../../content', import.meta.url));
+const usage = `npm run pictures -- (FOLDER | FOLDER/NAME)... --out FILE.png [--content DIR]
+       npm run pictures -- (parts | parts/NAME)... [--out FILE.png] [--content DIR]`;
 
-try {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: { out: { type: 'string' } },
-  });
-  const lines = listParts(contentDir, positionals);
-  if (positionals.length === 0 || (!values.out && lines.length === 0)) throw new Error(USAGE);
-  for (const line of lines) console.log(line);
-  if (values.out) {
-    writeFileSync(values.out, await drawContactSheet(contentDir, positionals));
-    console.log(`Wrote ${values.out}`);
-  }
-} catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
-}
+await runCommand(
+  { usage, options: { out: { type: 'string' } }, allowPositionals: true },
+  async ({ contentDir, out, positionals: targets }) => {
+    const lines = listParts(contentDir, targets);
+    if (targets.length === 0 || (!out && lines.length === 0)) {
+      throw new ContentError(`Usage: ${usage}`);
+    }
+    for (const line of lines) console.log(line);
+    if (!out) return;
+    writeWhole(out, await drawContactSheet(contentDir, targets));
+    console.log(`Wrote ${out}`);
+  },
+);

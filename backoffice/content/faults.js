@@ -1,10 +1,12 @@
 import path from 'node:path';
 
-/** A fault is `{ file, line?, message }`. It prints as editors and terminals link it. */
-export function formatFault({ file, line, message }) {
+export function showPath(file) {
   const relative = path.relative(process.cwd(), file);
-  return `${relative.startsWith('..') ? file : relative}:${line ?? 1}: ${message}`;
+  return relative.startsWith('..') ? file : relative;
 }
+
+/** A fault is `{ file, line?, message }`. It prints as editors and terminals link it. */
+export const formatFault = ({ file, line, message }) => `${showPath(file)}:${line ?? 1}: ${message}`;
 
 /** Something that an editor can put right. Commands print its message without a stack. */
 export class ContentError extends Error {}

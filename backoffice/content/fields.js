@@ -2,11 +2,9 @@ import { array, boolean, lazy, number, object, string } from 'yup';
 
 const REQUIRED = '${path} is missing or empty.';
 
-export const cleanText = (value) => value.normalize('NFC').trim();
-
 export const optionalText = () =>
   string()
-    .transform((value) => (typeof value === 'string' ? cleanText(value) : value))
+    .transform((value) => (typeof value === 'string' ? value.normalize('NFC').trim() : value))
     .typeError('${path} must be a text. Put quotes round a text that holds a colon.');
 
 export const text = () => optionalText().required(REQUIRED);

@@ -1,10 +1,14 @@
 import { isUtf8 } from 'node:buffer';
 import fs from 'node:fs';
-import { isMap, isSeq, LineCounter, parseDocument } from 'yaml';
+import { isMap, isSeq, LineCounter, parseDocument, visit } from 'yaml';
 import { ValidationError } from 'yup';
 
 const MAX_BYTES = 2_000_000;
+const QUOTE_SIGN = 'Put quotes round the whole of a text that starts with a sign or a quote.';
 const HINTS = {
+  BAD_SCALAR_START: QUOTE_SIGN,
+  TAG_RESOLVE_FAILED: QUOTE_SIGN,
+  UNEXPECTED_TOKEN: `Check the indentation. ${QUOTE_SIGN}`,
   BLOCK_AS_IMPLICIT_KEY: 'Check the indentation, and put quotes round a text that holds a colon.',
   MULTILINE_IMPLICIT_KEY: 'This line needs a key, a colon, then an ordinary space.',
   DUPLICATE_KEY: 'This key is already used above.',
@@ -22,6 +26,22 @@ function findLine(document, lineCounter, keys) {
     node = pair ? pair.value : start;
   }
   return lineCounter.linePos(offset).line;
+}
+
+/** `{ offset, message }` for the first thing that YAML cannot read, or would drop from a text. */
+function findSlip(document) {
+  // Errors after the first are mostly its echoes.
+  const [error] = [...document.errors, ...document.warnings];
+  if (error) return { offset: error.pos[0], message: HINTS[error.code] ?? error.message };
+  let slip;
+  visit(document, {
+    Scalar(key, { type, comment = '', range }) {
+      if (type !== 'PLAIN' || !/^[^\s#]/.test(comment)) return;
+      const message = 'A # cuts this text short. Put quotes round the text, or a space after the #.';
+      slip ??= { offset: range[0], message };
+    },
+  });
+  return slip;
 }
 
 const splitYupPath = (text = '') =>
@@ -42,8 +62,8 @@ function refuse(file, message) {
 
 /**
  * Reads a YAML file into `{ file, data, document, faults, faultAt(keys, message) }`. `data` is
- * undefined when there are faults. With a Yup schema every value is read as text and the schema
- * casts it, so that an option written `1.50` or `no` stays as typed.
+ * undefined when there are faults. Every value is read as text and the Yup schema casts it, so
+ * that an option written `1.50` or `no` stays as typed.
  */
 export function readYaml(file, schema) {
   const size = fs.statSync(file, { throwIfNoEntry: false })?.size;
@@ -56,7 +76,7 @@ export function readYaml(file, schema) {
   const document = parseDocument(new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n'), {
     lineCounter,
     prettyErrors: false,
-    schema: schema ? 'failsafe' : 'core',
+    schema: 'failsafe',
   });
   const faultAt = (keys, message) => ({
     file,
@@ -65,16 +85,14 @@ export function readYaml(file, schema) {
   });
   const source = { file, document, faultAt };
 
-  // Errors after the first are mostly its echoes.
-  const [syntaxError] = document.errors;
-  if (syntaxError) {
-    const { line } = lineCounter.linePos(syntaxError.pos[0]);
-    const message = HINTS[syntaxError.code] ?? syntaxError.message;
-    return { ...source, faults: [{ file, line, message }] };
+  const slip = findSlip(document);
+  if (slip) {
+    const { line } = lineCounter.linePos(slip.offset);
+    return { ...source, faults: [{ file, line, message: slip.message }] };
   }
   try {
     const written = document.toJS() || {};
-    const data = schema ? schema.validateSync(written, { abortEarly: false }) : written;
+    const data = schema.validateSync(written, { abortEarly: false });
     return { ...source, data: inWrittenOrder(data, written), faults: [] };
   } catch (error) {
     const problems = ValidationError.isError(error) ? error.inner : [error];

@@ -30,10 +30,21 @@ function inlineParts(root, parts) {
   root.insertBefore(defs, root.firstChild);
 }
 
+/** The app, the sheets and the videos would crop or stretch any other shape. */
+function expectFourByThree(root) {
+  const [, , width, height] = root
+    .getAttribute('viewBox')
+    .trim()
+    .split(/[\s,]+/);
+  const isFourByThree = Math.abs(width / height - 4 / 3) < 0.001;
+  if (!isFourByThree) throw new Error('a picture is 4 by 3; write viewBox="0 0 400 300"');
+}
+
 /** Makes SVG source stand alone: the parts that it uses are inlined and its labels outlined. */
 export function composeSource(source, parts) {
   const root = parseSvg(source);
   inlineParts(root, parts);
+  expectFourByThree(root);
   for (const element of listElements(root)) {
     if (element.tagName === 'text')
       throw new Error('<text> is not allowed; write numbers and units with <label>');

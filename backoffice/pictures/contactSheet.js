@@ -1,7 +1,8 @@
 import { Buffer } from 'node:buffer';
-import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { ContentError } from '../content/faults.js';
+import { listFiles } from '../content/files.js';
 import { composePicture, composeSource } from './composePicture.js';
 import { drawText } from './drawLabel.js';
 import { readParts, selectParts, splitTarget } from './readParts.js';
@@ -35,9 +36,9 @@ function listCells(contentDir, target) {
       svg: composeSource(framePart(id, element), parts),
     }));
   }
-  const files = name ? [`${name}.svg`] : readdirSync(join(contentDir, 'pictures', folder)).sort();
+  const files = name ? [`${name}.svg`] : listFiles(join(contentDir, 'pictures', folder), '.svg');
+  if (files.length === 0) throw new ContentError(`There is no picture in pictures/${folder}/.`);
   return files
-    .filter((file) => file.endsWith('.svg'))
     .map((file) => `${folder}/${file.slice(0, -4)}`)
     .map((ref) => ({ caption: ref, svg: composePicture(contentDir, ref) }));
 }
@@ -45,7 +46,7 @@ function listCells(contentDir, target) {
 /** A PNG of pictures at phone size. A target is a folder, folder/name, parts or parts/<file or id>. */
 export async function drawContactSheet(contentDir, targets) {
   const cells = targets.flatMap((target) => listCells(contentDir, target));
-  if (cells.length === 0) throw new Error(`No picture found in ${targets.join(', ')}.`);
+  if (cells.length === 0) throw new ContentError(`No picture found in ${targets.join(', ')}.`);
   const layers = await Promise.all(
     cells.map(async ({ caption, svg }, index) => {
       const left = GAP + (index % COLUMNS) * (WIDTH + GAP);

@@ -1,5 +1,7 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { ContentError } from '../content/faults.js';
+import { listFiles } from '../content/files.js';
 import { namingFile, parseSvg } from './svgDocument.js';
 
 // A build composes hundreds of pictures from the same kit, so each file is parsed once.
@@ -19,9 +21,8 @@ function readPartFile(file) {
 /** Maps the id of each top-level element of pictures/parts/*.svg to { element, group }. */
 export function readParts(contentDir) {
   const directory = join(contentDir, 'pictures', 'parts');
-  const names = existsSync(directory) ? readdirSync(directory).sort() : [];
   const parts = new Map();
-  for (const name of names.filter((entry) => entry.endsWith('.svg'))) {
+  for (const name of listFiles(directory, '.svg')) {
     const file = join(directory, name);
     namingFile(file, () => {
       for (const element of readPartFile(file)) {
@@ -34,7 +35,8 @@ export function readParts(contentDir) {
   return parts;
 }
 
-export const splitTarget = (target) => target.replace(/\.svg$/, '').split('/');
+/** `[folder, name?]`, from those or from a whole path as a shell completes it. */
+export const splitTarget = (target) => target.replace(/^(.*\/)?pictures\/|\.svg$/g, '').split('/');
 
 /** The drawable parts that a name means: those of a file, one by its id, or all without a name. */
 export function selectParts(parts, name) {
@@ -43,6 +45,6 @@ export function selectParts(parts, name) {
       element.hasAttribute('data-box') && (!name || name === group || name === id),
   );
   if (name && selected.length === 0)
-    throw new Error(`There is no part or file of parts named "${name}".`);
+    throw new ContentError(`There is no part or file of parts named "${name}".`);
   return selected;
 }

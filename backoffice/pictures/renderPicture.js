@@ -5,7 +5,6 @@ import { composePicture } from './composePicture.js';
 const ENCODINGS = {
   webp: { quality: 50, effort: 5, preset: 'drawing', smartSubsample: true },
   png: {},
-  jpeg: { quality: 78, mozjpeg: true },
 };
 
 export function renderSvg(svg, { width = 720, format = 'webp' } = {}) {

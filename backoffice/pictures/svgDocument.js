@@ -1,14 +1,13 @@
 import { DOMParser } from '@xmldom/xmldom';
-
-function refuse(message) {
-  throw new Error(`not well-formed SVG (${message.replace(/\s+/g, ' ')})`);
-}
+import { ContentError, showPath } from '../content/faults.js';
 
 export function parseSvg(source) {
-  const parser = new DOMParser({ locator: {}, errorHandler: refuse });
-  return (
-    parser.parseFromString(source.trim(), 'image/svg+xml').documentElement ?? refuse('no element')
-  );
+  const locator = {};
+  const lines = [];
+  const parser = new DOMParser({ locator, errorHandler: () => lines.push(locator.lineNumber) });
+  const root = parser.parseFromString(source.trim(), 'image/svg+xml')?.documentElement;
+  if (root && lines.length === 0) return root;
+  throw new Error(`not well-formed SVG; check the tags and quotes at line ${lines[0] || 1}`);
 }
 
 export const listElements = (root) => [root, ...Array.from(root.getElementsByTagName('*'))];
@@ -34,8 +33,7 @@ export function namingFile(file, work) {
   try {
     return work();
   } catch (cause) {
-    throw new Error(`${file}: ${cause.code === 'ENOENT' ? 'no such file' : cause.message}`, {
-      cause,
-    });
+    const reason = cause.code === 'ENOENT' ? 'no such file' : cause.message;
+    throw new ContentError(`${showPath(file)}: ${reason}`, { cause });
   }
 }

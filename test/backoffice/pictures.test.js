@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { after, test } from 'node:test';
@@ -52,6 +53,25 @@ test('a fault names the file and its cause', () => {
   assert.throws(() => compose('<label size="9px">3</label>'), /b\.svg: .*plain numbers/);
   assert.throws(() => compose('<image href="photo.png"/>'), /b\.svg: "photo.png"/);
   assert.throws(() => compose('<g x="1" x="2"/>'), /b\.svg: not well-formed/);
+  assert.throws(() => compose('<g/>\n<g>'), /b\.svg: not well-formed SVG; [^(]* at line 3$/);
+});
+
+test('a drawing on a page that is not 4 by 3 is refused', async () => {
+  const onPage = (viewBox) => render(svg('').replace('0 0 400 300', viewBox));
+  await assert.rejects(onPage('0 0 210 297'), /b\.svg: a picture is 4 by 3/);
+  await assert.rejects(onPage(''), /4 by 3/);
+  assert.equal((await sharp(await onPage('0,0,800,600')).metadata()).height, 540);
+});
+
+test('the command takes a copy of the content and a whole path, and names a wrong folder', () => {
+  // macOS leaves such a hidden twin beside each file on a USB stick.
+  const contentDir = makeContent({ 'a/b': svg(''), 'a/._b': '\0', 'parts/._kit': '\0' });
+  const out = join(contentDir, 'new/sheet.png');
+  const args = ['backoffice/commands/pictures.js', '--content', contentDir, '--out', out];
+  const run = (target) => spawnSync(process.execPath, [...args, target], { encoding: 'utf8' });
+  assert.equal(run('c').stderr, 'There is no picture in pictures/c/.\n');
+  assert.equal(run(join(contentDir, 'pictures/a/')).stderr, '');
+  assert.ok(existsSync(out));
 });
 
 test('a label takes any number with a unit, and no word', () => {

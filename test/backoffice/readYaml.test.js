@@ -44,6 +44,7 @@ test('lists texts in written order, with every line of a safety question marked'
 
 for (const [name, source] of Object.entries({
   'Windows line ends and a byte order mark': `\uFEFF${clean.replaceAll('\n', '\r\n')}`,
+  'comments, and a line commented out': clean.replace('bien.', 'bien. # Sure?\n      #s8: Non.'),
   'decomposed accents': clean.normalize('NFD'),
   'blank rows and trailing spaces': clean.replaceAll('\n', '  \n\n'),
   'capitals in fixed values': clean
@@ -68,6 +69,9 @@ for (const [from, to, message] of [
   ['s3: Remuez bien.', 's3: { text: Remuez., safty: true }', /Unknown field "safty"/],
   ['s3: Remuez bien.', 's3: { text: Remuez, puis versez. }', /Unknown field "puis versez."/],
   ['s3: Remuez bien.', 's3: { text: Remuez., safety: oui }', /must be true or false/],
+  ['s3: Remuez bien.', 's3: Remuez le sac #2.', /A # cuts this text short/],
+  ['s3: Remuez bien.', 's3: !Attention au sac.', /starts with a sign/],
+  ['s3: Remuez bien.', 's3: "Remuez", dit-il.', /starts with a sign or a quote/],
   ['s3: Remuez bien.', 's9: Remuez bien.', /already used/],
   ['s3: Remuez bien.', 's1: Remuez bien.', /"s1" is used twice/],
   ['s3: Remuez bien.', 's3:', /missing or empty/],
