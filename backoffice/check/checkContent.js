@@ -1,7 +1,6 @@
 import { formatFault } from '../content/faults.js';
 import { loadContent, loadInterface } from '../content/loadContent.js';
 import { checkGames } from '../games/gamePacks.js';
-import { checkLibrary } from '../library/mediaPacks.js';
 import { preparePacks } from '../packs/buildPacks.js';
 import { checkBuiltin } from '../packs/builtin.js';
 import { checkLock } from '../packs/versions.js';
@@ -13,12 +12,6 @@ import { checkSizes } from './checkSizes.js';
 import { checkTranslations } from './checkTranslations.js';
 import { checkWording } from './checkWording.js';
 import { readStandards } from './standards.js';
-
-/**
- * The checks of other kinds of pack. Each is `(contentDir) -> [{ file, line, message }]`, and may
- * be async. What its pack source reports is collected too, and a repeated fault is shown once.
- */
-const OTHER_CHECKS = [checkGames, checkLibrary];
 
 function* checkAgainstStandards(content, index) {
   const { data: standards, faults, faultAt } = readStandards(content.contentDir);
@@ -57,7 +50,7 @@ export async function checkContent({ contentDir, appDir, cacheDir }) {
     ...(await checkBuiltin(content, appDir)),
     ...(appDir ? checkLocales(contentDir, appDir) : []),
     ...checkLock(contentDir, packs.versions),
-    ...(await Promise.all(OTHER_CHECKS.map((check) => check(contentDir)))).flat(),
+    ...checkGames(contentDir),
   ]);
   return { faults, coverage: translations.coverage, content, index: packs.index };
 }

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import { ContentError, formatFault } from './faults.js';
@@ -22,6 +23,16 @@ export function readJson(file) {
 export function writeWhole(file, data) {
   fs.mkdirSync(path.dirname(file), { recursive: true });
   writeFileAtomic.sync(file, data);
+}
+
+/** Gives what `work(directory)` gives, and removes that folder afterwards. */
+export async function inTempFolder(work) {
+  const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'nuku-'));
+  try {
+    return await work(directory);
+  } finally {
+    fs.rmSync(directory, { recursive: true });
+  }
 }
 
 /** The sorted paths, relative and with forward slashes, of the files under a folder. */

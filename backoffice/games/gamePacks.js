@@ -36,7 +36,7 @@ export function listGamePacks({ contentDir, report }) {
   return [{ id: GAMES_PACK_ID, kind: 'game', language: 'fr', build }];
 }
 
-/** The faults of content/scenarios/. check/checkContent.js describes the interface. */
+/** The faults of content/scenarios/, with the balance, which is too slow for every build. */
 export function checkGames(contentDir) {
   const { scenarios, sources, faults } = readScenarios(contentDir);
   if (!scenarios) return faults;

@@ -1,6 +1,7 @@
 import { number } from 'yup';
 import { parseDecimal, parseFrancs } from '../../src/utils/parseNumbers.js';
 import { group, list, text } from '../content/fields.js';
+import { tiePunctuation } from '../packs/typeset.js';
 
 const MAX_FRANCS = 10_000_000;
 
@@ -28,11 +29,11 @@ export const percent = (min = 0) => decimal(min, 100, '%').integer();
 
 export const hectares = () => decimal(0.05, 100, 'ha');
 
-const keepPunctuation = (value) =>
-  typeof value === 'string' ? value.replace(/ (?=[?!:;»])|(?<=«) /g, '\u00a0') : value;
-
-/** A text that players read. Its French punctuation never wraps onto a line of its own. */
-export const words = () => text().transform(keepPunctuation).max(200);
+/** A text that players read. */
+export const words = () =>
+  text()
+    .transform((value) => (typeof value === 'string' ? tiePunctuation(value) : value))
+    .max(200);
 
 export const picture = () => group({ name: text(), alt: words() });
 

@@ -1,8 +1,11 @@
 import { pictureRef } from '../content/texts.js';
+import { tiePunctuation } from '../packs/typeset.js';
 
-/** French as it is printed: curly apostrophes, and no line that starts with a colon. */
+/** French as it is printed: curly apostrophes, and each figure tied to its unit. */
 export const typeset = (text) =>
-  text.replaceAll("'", '’').replace(/ (?=[:;?!»%])|(?<=[«\d]) /g, '\u00a0');
+  tiePunctuation(text)
+    .replaceAll("'", '’')
+    .replace(/ (?=%)|(?<=\d) /g, '\u00a0');
 
 /** A lesson's French cards, as sheets and videos show them. */
 export const listCards = (lesson) =>

@@ -1,9 +1,6 @@
-import path from 'node:path';
-import { openSync } from 'fontkit';
 import sharp from 'sharp';
 import { colors } from '../../src/constants/colors.js';
-import { PROJECT_DIR } from '../content/project.js';
-import { drawText } from '../pictures/drawLabel.js';
+import { drawText, measureText } from '../pictures/drawText.js';
 import { wrapWords } from './wrapWords.js';
 
 /** A 360p picture above its words: a square, with fewer pixels than a wide 360p frame. */
@@ -12,13 +9,12 @@ export const SIDE = 480;
 const BAND_TOP = 360;
 const LEADING = 1.25;
 const TEXT_SIZES = [30, 27, 24, 21, 18, 15];
-const font = openSync(path.join(PROJECT_DIR, 'assets/fonts/NotoSans-Bold.ttf'));
 
 function drawCaption(text, { sizes, height, fill }) {
-  const layouts = sizes.map((size) => {
-    const measure = (word) => (font.layout(word).advanceWidth * size) / font.unitsPerEm;
-    return { size, lines: wrapWords([{ text }], SIDE - 32, measure) };
-  });
+  const layouts = sizes.map((size) => ({
+    size,
+    lines: wrapWords([{ text }], SIDE - 32, (word) => measureText(word, size)),
+  }));
   const heightOf = ({ size, lines }) => lines.length * size * LEADING;
   const layout = layouts.find((other) => heightOf(other) <= height - 12) ?? layouts.at(-1);
   const { size, lines } = layout;

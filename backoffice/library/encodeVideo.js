@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
-import os from 'node:os';
 import path from 'node:path';
+import { inTempFolder } from '../content/files.js';
 import { decodeAudio } from '../narration/ffmpeg.js';
 import { runProgram } from '../narration/runProgram.js';
 import { AAC_ENCODING, SOUND } from '../narration/sound.js';
@@ -49,15 +49,12 @@ async function writeShots(contentDir, plan, directory) {
 /** Encodes the plan of planVideo.js as an MP4 that any Android phone plays. */
 export async function encodeVideo(contentDir, { plan, audioFile }) {
   const { duration, isSynthetic, isUnreviewed } = plan;
-  const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'nuku-video-'));
-  try {
+  const bytes = await inTempFolder(async (directory) => {
     await writeShots(contentDir, plan, directory);
     const sound = cutSound(await decodeAudio(await fs.readFile(audioFile)), plan);
     const args = `${OPTIONS} -t ${duration} video.mp4`.split(' ');
     await runProgram('ffmpeg', args, Buffer.from(sound.buffer), { cwd: directory });
-    const bytes = await fs.readFile(path.join(directory, 'video.mp4'));
-    return { bytes, length: { duration }, labels: { isSynthetic, isUnreviewed } };
-  } finally {
-    await fs.rm(directory, { recursive: true });
-  }
+    return fs.readFile(path.join(directory, 'video.mp4'));
+  });
+  return { bytes, length: { duration }, labels: { isSynthetic, isUnreviewed } };
 }

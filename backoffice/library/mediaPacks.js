@@ -33,10 +33,3 @@ export function listMediaPacks({ contentDir, report }) {
   });
   return [...present, ...listAddedItems(contentDir, catalogue, report)].map(toPack);
 }
-
-/** The faults of content/library/. check/checkContent.js describes the interface. */
-export function checkLibrary(contentDir) {
-  const faults = [];
-  listMediaPacks({ contentDir, report: (fault) => faults.push(fault) });
-  return faults;
-}

@@ -1,9 +1,10 @@
 import { sumBy } from '../../src/utils/lists.js';
 import { ContentError } from '../content/faults.js';
+import { hasSyntheticLine } from '../narration/tracks.js';
 import { hasSafety, isUnreviewed, listCards, typeset } from './cards.js';
 
 export const FRAME_RATE = 10;
-export const SECONDS = { min: 60, max: 120 };
+const SECONDS = { min: 60, max: 120 };
 
 // Silence kept round each sentence, in frames. The title stays up long enough to be read.
 const MARGIN = { before: 2, after: 3, title: 10 };
@@ -54,7 +55,7 @@ export function planVideo(lesson, { lines, audioSha256 }) {
     shots,
     duration,
     audioSha256,
-    isSynthetic: Object.values(lines).some(({ source }) => source !== 'recording'),
+    isSynthetic: hasSyntheticLine(lines),
     isUnreviewed: isUnreviewed(lesson),
     pictures: [...new Set(shots.map(({ picture }) => picture))],
   };

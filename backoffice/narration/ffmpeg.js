@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
-import os from 'node:os';
 import path from 'node:path';
+import { inTempFolder } from '../content/files.js';
 import { runProgram } from './runProgram.js';
 import { AAC_ENCODING, SOUND } from './sound.js';
 
@@ -38,14 +38,10 @@ export async function encodeTake(samples) {
   return (await ffmpeg(options, toBytes(samples))).output;
 }
 
-export async function convertToAac(opus) {
-  // An MP4's index is written last, so it cannot go down a pipe.
-  const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'nuku-aac-'));
-  try {
+// An MP4's index is written last, so it cannot go down a pipe.
+export const convertToAac = (opus) =>
+  inTempFolder(async (directory) => {
     const file = path.join(directory, 'track.m4a');
     await ffmpeg(`${INPUT} ${AAC_ENCODING} ${BIT_EXACT}`, opus, file);
-    return await fs.readFile(file);
-  } finally {
-    await fs.rm(directory, { recursive: true });
-  }
-}
+    return fs.readFile(file);
+  });

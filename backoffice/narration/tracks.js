@@ -59,6 +59,10 @@ export function findTrackFaults(track) {
   return [track.unit.faultAt(track.lines[0].at, message)];
 }
 
+/** Whether a voice, not a speaker, says any of the `lines` in a track's notes. */
+export const hasSyntheticLine = (lines) =>
+  Object.values(lines).some(({ source }) => source !== 'recording');
+
 /** Writes a track and its notes. `lines` holds each key's `{ cue, language, source }`. */
 export function saveTrack(track, { audio, duration, lines }) {
   const notes = { hash: track.hash, audioSha256: sha256(audio), duration, lines };

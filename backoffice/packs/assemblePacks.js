@@ -1,11 +1,11 @@
+import { PACK_FORMAT } from '../../src/domain/packs/packs.js';
+import { sumBy } from '../../src/utils/lists.js';
 import { listGamePacks } from '../games/gamePacks.js';
 import { listMediaPacks } from '../library/mediaPacks.js';
 import { listCoursePacks } from './coursePacks.js';
 import { createEncoders } from './encoders.js';
 import { collectPackFiles } from './packFiles.js';
 import { nextVersion, readLock } from './versions.js';
-
-const FORMAT = 1;
 
 /**
  * A pack source is `({ contentDir, report }) -> [{ id, kind, language, build }]`, and may be async.
@@ -24,13 +24,15 @@ const SOURCES = [listCoursePacks, listGamePacks, listMediaPacks];
 async function assemblePack({ id, kind, language, build }, { store, encoders, lock }) {
   const collector = collectPackFiles(store, encoders);
   const { entry, content } = await build(collector);
-  const sources = collector.hashSources(JSON.stringify([FORMAT, kind, language, entry, content]));
+  const sources = collector.hashSources(
+    JSON.stringify([PACK_FORMAT, kind, language, entry, content]),
+  );
   const version = nextVersion(lock[id], sources);
   const files = collector.listRefs();
-  const header = { id, kind, language, format: FORMAT, version };
+  const header = { id, kind, language, format: PACK_FORMAT, version };
   const manifest = store.add(Buffer.from(JSON.stringify({ ...header, files, content })), 'json');
   const refs = [manifest, ...files];
-  const sizeBytes = refs.reduce((sum, ref) => sum + ref.size, 0);
+  const sizeBytes = sumBy(refs, (ref) => ref.size);
   return {
     entry: { ...header, sizeBytes, checksum: manifest.sha256, manifest, ...entry },
     refs,

@@ -9,7 +9,9 @@ import { LOCK_NAME, nextVersion, readLock, updateLock } from './versions.js';
 export const INDEX_NAMES = { opus: 'index.json', aac: 'index.aac.json' };
 
 const MAX_WARNINGS = 10;
-const CODE_DIRS = ['backoffice', 'src/domain'].map((name) => path.join(PROJECT_DIR, name));
+const CODE_DIRS = ['backoffice', 'src/domain', 'src/utils', 'assets/fonts'].map((name) =>
+  path.join(PROJECT_DIR, name),
+);
 
 /** A text that changes whenever the content, the code that builds it or a dependency does. */
 function describeInputs(contentDir) {

@@ -1,4 +1,4 @@
-import { findTrackFaults, planTracks } from '../narration/tracks.js';
+import { findTrackFaults, hasSyntheticLine, planTracks } from '../narration/tracks.js';
 import { localizeUnit } from '../translations/localize.js';
 import { findTranslationFaults } from '../translations/translationFaults.js';
 import { memoize } from './memoize.js';
@@ -67,7 +67,7 @@ export function createEditions({ contentDir, units }, report) {
       const chosen = own?.isFresh ? own : readIn('fr')(unit).tracks.get(id);
       if (!chosen || !isPlayable(chosen)) return NO_TRACK;
       const { duration, lines } = chosen.built;
-      const isSynthetic = Object.values(lines).some(({ source }) => source !== 'recording');
+      const isSynthetic = hasSyntheticLine(lines);
       const path = await files.addTrack(chosen.audioFile);
       return { path, duration, lines, voice: { language: chosen.language, isSynthetic } };
     }

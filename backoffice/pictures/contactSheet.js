@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { ContentError } from '../content/faults.js';
 import { listFiles } from '../content/files.js';
 import { composePicture, composeSource } from './composePicture.js';
-import { drawText } from './drawLabel.js';
+import { drawText } from './drawText.js';
 import { readParts, selectParts, splitTarget } from './readParts.js';
 import { renderSvg } from './renderPicture.js';
 

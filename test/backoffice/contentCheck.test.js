@@ -81,6 +81,7 @@ for (const [change, fault] of [
   [write('narration/fr/rice-seed.ogg', 'cut short'), /track fr\/rice-seed is stale/],
   [remove('narration/fr/rice-seed.quiz.ogg'), /track fr\/rice-seed.quiz is missing/],
   [write('pictures/first-aid/phone.svg', samplePicture(5)), /builtin\/index.js:1: .* stale/],
+  [write('library/library.yaml', 'videos:'), /sheet-rice-prepare is missing/],
   [write('translations/ee/rice-sed.yaml', ''), /named after no lesson/],
   [
     write(

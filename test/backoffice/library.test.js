@@ -12,7 +12,7 @@ import { libraryPath } from '../../backoffice/library/catalogue.js';
 import { cutSound } from '../../backoffice/library/encodeVideo.js';
 import { readMadeLock } from '../../backoffice/library/madeItems.js';
 import { makeLibrary } from '../../backoffice/library/makeLibrary.js';
-import { checkLibrary } from '../../backoffice/library/mediaPacks.js';
+import { listMediaPacks } from '../../backoffice/library/mediaPacks.js';
 import { chooseCards } from '../../backoffice/library/planVideo.js';
 import { buildPacks } from '../../backoffice/packs/buildPacks.js';
 import { sumBy } from '../../src/utils/lists.js';
@@ -23,6 +23,12 @@ const madeFile = (contentDir, name) => libraryPath(contentDir, 'made', name);
 const messagesOf = (faults) => faults.map(({ message }) => message).join('\n');
 const writeCatalogue = ({ contentDir }, text) =>
   writeWhole(libraryPath(contentDir, 'library.yaml'), text);
+
+function checkLibrary(contentDir) {
+  const faults = [];
+  listMediaPacks({ contentDir, report: (fault) => faults.push(fault) });
+  return faults;
+}
 
 const made = createWorkspace();
 writeCatalogue(made, 'videos:\nfiles:\n');

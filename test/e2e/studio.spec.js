@@ -221,7 +221,7 @@ test('a take outlives a failed save, and not a change of its words', async ({ st
   translateSample(studio, 'ee', 'prompts', 'approved');
   await studio.open('language=ee&unit=prompts');
   await studio.speak();
-  expect(await part('meter').evaluate((meter) => meter.value)).toBeGreaterThan(-30);
+  await expect.poll(() => part('meter').evaluate((meter) => meter.value)).toBeGreaterThan(-30);
   await studio.shoot('recording');
   await press('Escape');
   await expect(part('take-state')).toHaveText('À enregistrer');
