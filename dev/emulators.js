@@ -4,13 +4,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { EMULATOR_PORTS, PROJECT_ID } from './forum/emulatorSettings.js';
+import { expectFreePorts } from './freePorts.js';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const LOOPBACK = '127.0.0.1';
 
 const TOOLS = {
   java: 'Java',
-  firebase: 'the Firebase CLI (npm install --global firebase-tools)',
+  firebase: 'the Firebase CLI (npm install --global firebase-tools@14)',
 };
 
 const CLI_ENV = {
@@ -21,10 +22,14 @@ const CLI_ENV = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
 };
 
-export const findMissingTools = () =>
-  Object.entries(TOOLS)
+/** Rejects with what to install or to stop, if the emulators could not start. */
+export async function expectEmulatorsCanStart() {
+  const missing = Object.entries(TOOLS)
     .filter(([command]) => spawnSync('which', [command]).status !== 0)
     .map(([, name]) => name);
+  if (missing.length) throw new Error(`Install ${missing.join(' and ')}.`);
+  await expectFreePorts(Object.values(EMULATOR_PORTS));
+}
 
 /** The CLI writes its logs where it runs, so it runs in a folder of its own. */
 function prepareFolder(host) {
@@ -79,5 +84,5 @@ export function startEmulators({ host = LOOPBACK } = {}) {
     rmSync(folder, { recursive: true, force: true });
   }
 
-  return { ready, stop, logFolder: folder };
+  return { ready, stop };
 }

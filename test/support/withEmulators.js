@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { findMissingTools, startEmulators } from '../../dev/emulators.js';
+import { expectEmulatorsCanStart, startEmulators } from '../../dev/emulators.js';
 import { EMULATOR_ENV } from '../../dev/forum/emulatorSettings.js';
 
 const [command, ...args] = process.argv.slice(2);
@@ -15,8 +15,7 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
 try {
   if (!command) throw new Error('Usage: node test/support/withEmulators.js COMMAND [ARGS...]');
   if (!isNested) {
-    const missing = findMissingTools();
-    if (missing.length) throw new Error(`Install ${missing.join(' and ')} first.`);
+    await expectEmulatorsCanStart();
     emulators = startEmulators();
     await emulators.ready;
   }
