@@ -76,9 +76,7 @@ export async function narrate({ contentDir, appDir, unitIds = [], settings = {},
   const pending = tracks.filter((t) => isDue(t) && (!t.isFresh || hasNewVoice(t, voices)));
   faults.push(...(await Promise.all(pending.map((track) => limit(build, track)))).flat());
 
-  if (appDir) {
-    await writeBuiltin(content, appDir);
-    faults.push(...writeLocales(contentDir, appDir));
-  }
+  if (appDir)
+    faults.push(...(await writeBuiltin(content, appDir)), ...writeLocales(contentDir, appDir));
   return { built: built.sort(), removed: outdated.map(nameOf), faults };
 }

@@ -93,12 +93,12 @@ function isWritten(directory, { code, makers }) {
   );
 }
 
-/** Writes first aid and the spoken prompts into the app's assets, unless they are up to date. */
+/** Writes first aid and the spoken prompts into the app's assets, or gives their faults. */
 export async function writeBuiltin(content, appDir) {
-  if (!content.firstAid || !content.prompts) return;
+  if (!content.firstAid || !content.prompts) return [];
   const directory = builtinDir(appDir);
   const plan = await planBuiltin(content);
-  if (isWritten(directory, plan)) return;
+  if (plan.faults.length > 0 || isWritten(directory, plan)) return plan.faults;
   const files = await Promise.all(
     Object.entries(plan.makers).map(async ([name, make]) => [name, await make()]),
   );
@@ -106,6 +106,7 @@ export async function writeBuiltin(content, appDir) {
   for (const [name, bytes] of [...files, ['index.js', plan.code]]) {
     writeWhole(path.join(directory, name), bytes);
   }
+  return [];
 }
 
 /** The faults of the built-in units and, if an app is given, of its copy of them. */

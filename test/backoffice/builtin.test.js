@@ -5,7 +5,11 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { compileFunction } from 'node:vm';
 import { narrate } from '../../backoffice/narration/narrate.js';
-import { createNarratedWorkspace, translateSample } from '../support/sampleContent.js';
+import {
+  createNarratedWorkspace,
+  createWorkspace,
+  translateSample,
+} from '../support/sampleContent.js';
 
 const workspace = await createNarratedWorkspace();
 const directory = path.join(workspace.appDir, 'assets/builtin');
@@ -39,6 +43,17 @@ test('drafted first aid stays in French, which is stored once', async () => {
   assert.equal(ee.firstAid.cards[0].picture, fr.firstAid.cards[0].picture);
   assert.deepEqual([ee.firstAid.textLanguage, ee.firstAid.frenchTitle], ['fr', 'Premiers secours']);
   assert.equal(ee.prompts.lines.home.text, "ɖe Vous êtes à l'accueil.");
+});
+
+test('a broken first-aid picture is a fault, and the app keeps the one that it has', async () => {
+  const copy = createWorkspace(workspace);
+  fs.writeFileSync(path.join(copy.contentDir, 'pictures/first-aid/phone.svg'), '<svg');
+  const { faults } = await narrate(copy);
+  assert.match(faults[0].message, /phone\.svg: not well-formed/);
+  assert.deepEqual(
+    fs.readdirSync(path.join(copy.appDir, 'assets/builtin')),
+    fs.readdirSync(directory),
+  );
 });
 
 test("narrating a scratch copy leaves the project's app alone", () => {
