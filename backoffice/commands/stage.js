@@ -12,6 +12,6 @@ await runCommand(
   async ({ contentDir, out }) => {
     const { opus, aac } = await stagePacks({ contentDir, outDir: out });
     console.log(`Android (Opus)\n${describePacks(opus)}\n\niOS (AAC)\n${describePacks(aac)}`);
-    console.log(`\nStaged in ${out}. Publish with "firebase deploy --only functions".`);
+    console.log(`\nStaged in ${out}.`);
   },
 );
