@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { exportRelease } from '../support/exportRelease.js';
+import { findLiveBindings } from '../support/findLiveBindings.js';
 
 const [android, ios] = exportRelease(['android', 'ios']);
 
@@ -17,6 +18,29 @@ test('the phone bundles hold the app, and nothing from dev/, test/ or backoffice
       [],
     );
   }
+});
+
+test('no bundled module needs the live bindings that the bundle settings turn off', () => {
+  const sample = [
+    ['/a/index.js', "export { count } from './count';"],
+    [
+      '/a/count.js',
+      "import '.';\nexport let count = 0;\nexport function add() {\n  count += 1;\n}",
+    ],
+    ['/b.js', "import * as Native from 'react-native';"],
+  ];
+  assert.deepEqual(findLiveBindings(sample), [
+    '/a/index.js re-exports /a/count in a cycle',
+    '/a/count.js assigns count',
+    '/b.js copies React Native',
+  ]);
+  // This one is assigned only as its module loads, and only in development.
+  const isHarmless = (finding) => finding.endsWith('assigns isAsyncDebugging');
+  for (const { modules } of [android, ios])
+    assert.deepEqual(
+      findLiveBindings(modules).filter((finding) => !isHarmless(finding)),
+      [],
+    );
 });
 
 test('each platform carries only the audio format that it plays', () => {

@@ -5,7 +5,12 @@ import { exportApp } from '../e2e/support/build.js';
 
 const OUT_DIR = path.resolve('.cache/release');
 const readJson = (file) => JSON.parse(readFileSync(path.join(OUT_DIR, file), 'utf8'));
-const sizeOf = (file) => statSync(path.join(OUT_DIR, file)).size;
+const sizeOf = (file) => statSync(path.resolve(OUT_DIR, file)).size;
+
+/** The native build adds these, so an export does not hold them. */
+export const BUILT_IN_FONTS = JSON.parse(readFileSync('app.json', 'utf8'))
+  .expo.plugins.find(([name]) => name === 'expo-font')[1]
+  .fonts.map((file) => path.resolve(file));
 
 /** Exports the production entry as Hermes bytecode, and describes each platform's result. */
 export function exportRelease(platforms) {
@@ -15,11 +20,13 @@ export function exportRelease(platforms) {
   });
   return platforms.map((platform) => {
     const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
+    const { sources, sourcesContent } = readJson(`${bundle}.map`);
     return {
-      sources: readJson(`${bundle}.map`).sources,
+      sources,
+      modules: sources.map((source, at) => [source, sourcesContent[at] ?? '']),
       extensions: assets.map(({ ext }) => ext),
       bytecodeBytes: sizeOf(bundle),
-      assetBytes: sumBy([...new Set(assets.map((asset) => asset.path))], sizeOf),
+      assetBytes: sumBy([...new Set(assets.map((asset) => asset.path)), ...BUILT_IN_FONTS], sizeOf),
     };
   });
 }
