@@ -51,6 +51,12 @@ test('iOS asks only for the camera and photos, in French', () => {
   for (const [, reason] of reasons) assert.match(reason, /^Nuku .* forum\.$/);
 });
 
+test('Android hands the app its back button and keyboard, and does not mirror it', () => {
+  assert.equal(application.$['android:enableOnBackInvokedCallback'], 'false');
+  assert.equal(application.activity[0].$['android:windowSoftInputMode'], 'adjustResize');
+  assert.equal(application.$['android:supportsRtl'], 'false');
+});
+
 test('lessons may play with the screen off', () => {
   assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['audio']);
   assert.ok(
