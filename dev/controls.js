@@ -5,6 +5,7 @@
  *   diskBytes      the size of the phone's disk
  *   failedReads    how many of the next storage reads throw
  *   readDelayMs    how long the next storage read takes
+ *   faultyKeys     limits those two faults to reads of keys that contain this text
  *   isStorageFull  storage writes throw
  *   fontScale      the text size that the phone reports
  *   fileDelayMs    how long finding a file takes

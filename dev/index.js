@@ -8,10 +8,13 @@ import { createDevForumService } from './forum/devForumService.js';
 import PhoneFrame from './PhoneFrame.jsx';
 import { PACKS_PORT } from './ports.js';
 import { createBrowserServices } from './standIns/browserServices.js';
+import { addFontsToBrowser, ExpoGoFonts } from './standIns/fontStandIns.jsx';
 
 const isBrowser = Platform.OS === 'web';
 const host = isBrowser ? '127.0.0.1' : process.env.EXPO_PUBLIC_DEV_HOST;
 const device = isBrowser ? createBrowserServices() : createDeviceServices();
+const Frame = isBrowser ? PhoneFrame : ExpoGoFonts;
+if (isBrowser) addFontsToBrowser();
 
 const App = createApp({
   ...device,
@@ -21,8 +24,8 @@ const App = createApp({
 
 registerRootComponent(function DevApp() {
   return (
-    <PhoneFrame>
+    <Frame>
       <App />
-    </PhoneFrame>
+    </Frame>
   );
 });

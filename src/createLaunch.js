@@ -1,16 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { loadAsync } from 'expo-font';
-import { fonts } from './constants/typography.js';
 import { applyLanguage } from './i18n/createI18n.js';
-import { openSlices } from './store/persistence/persistenceThunks.js';
+import { openSoundSlices } from './store/persistence/persistenceThunks.js';
 import { LAUNCH_SLICES } from './store/persistence/storedSlices.js';
 import { selectLanguage } from './store/settings/settingsSlice.js';
-
-const FONT_FILES = {
-  [fonts.regular]: require('../assets/fonts/NotoSans-Regular.ttf'),
-  [fonts.bold]: require('../assets/fonts/NotoSans-Bold.ttf'),
-  ...Ionicons.font,
-};
 
 /**
  * Starts loading what the first screen needs, without waiting for React. The function that it
@@ -18,8 +10,12 @@ const FONT_FILES = {
  */
 export function createLaunch(store, i18n) {
   async function attempt() {
-    await Promise.all([store.dispatch(openSlices(LAUNCH_SLICES)), loadAsync(FONT_FILES)]);
+    const [damaged] = await Promise.all([
+      store.dispatch(openSoundSlices(LAUNCH_SLICES)),
+      Ionicons.loadFont(),
+    ]);
     await applyLanguage(i18n, selectLanguage(store.getState()));
+    return { isDamaged: damaged.length > 0 };
   }
 
   const started = [attempt()];

@@ -42,7 +42,7 @@ test('the production entry goes from first launch to every area, offline, with n
   await render(<App />);
 
   await tap('Écouter l’aide');
-  await screen.findByRole('button', { name: 'Arrêter l’aide' });
+  await screen.findByRole('button', { name: 'Arrêter l’aide' }, PATIENTLY);
   await tap('Français');
   await tap('Continuer');
   for (const area of [
@@ -55,7 +55,7 @@ test('the production entry goes from first launch to every area, offline, with n
     'Premiers secours',
   ]) {
     await tap(area);
-    await screen.findByRole('heading', { name: area });
+    await screen.findByRole('heading', { name: area }, PATIENTLY);
     await waitFor(() => expect(screen.queryByLabelText('Un instant…')).toBeNull(), PATIENTLY);
     expect(screen.queryByText(/Cet écran s’est arrêté|ne s’ouvrent? pas/)).toBeNull();
     await tap('Retour');

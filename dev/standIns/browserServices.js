@@ -17,7 +17,7 @@ export const createBrowserServices = () => ({
   audio: audioService,
   clock: clockService,
   network: networkService,
-  photos: photoService,
+  photos: { ...photoService, async clearOriginals() {} },
   ...createFileStandIns(openIndexedTable('nuku-files'), controls),
   backupFiles: backupFileStandIn,
   display: { ...displayService, fontScale: () => controls.fontScale ?? 1 },

@@ -7,7 +7,7 @@ const isTooBig = (value) =>
 
 /** AsyncStorage as on Android, where a row over 2 MB is written and then cannot be read. */
 export function createStorageStandIn(table, controls) {
-  async function multiGet(keys) {
+  async function actOutFaults() {
     const { readDelayMs } = controls;
     controls.readDelayMs = 0;
     await waitFor(readDelayMs);
@@ -15,6 +15,10 @@ export function createStorageStandIn(table, controls) {
       controls.failedReads -= 1;
       throw new Error('Database Error');
     }
+  }
+
+  async function multiGet(keys) {
+    if (keys.some((key) => key.includes(controls.faultyKeys ?? ''))) await actOutFaults();
     const values = await table.get(keys);
     if (values.some(isTooBig)) throw new Error('Row too big to fit into CursorWindow');
     return keys.map((key, at) => [key, values[at] ?? null]);

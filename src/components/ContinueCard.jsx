@@ -5,12 +5,14 @@ import { cardSurface, space } from '../constants/layout.js';
 import AppText from './AppText.jsx';
 import ContentTitle from './ContentTitle.jsx';
 import IconDisc from './IconDisc.jsx';
+import { useIsTextLarge } from './largeText.js';
 import Picture from './Picture.jsx';
 import Touchable from './Touchable.jsx';
 
 /** The one obvious next step, on Home and in Learn. See useNextStep. */
-export default function ContinueCard({ lesson, isQuiz, hasBegun, isTextLarge, source, onPress }) {
+export default function ContinueCard({ lesson, isQuiz, hasBegun, source, onPress }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const lessonKey = hasBegun ? 'learn.continueLesson' : 'learn.start';
   const action = t(isQuiz ? 'learn.takeQuiz' : lessonKey);
   return (

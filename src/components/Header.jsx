@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors.js';
 import { space, target } from '../constants/layout.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import IconButton from './IconButton.jsx';
+import { useIsTextLarge } from './largeText.js';
 import Row from './Row.jsx';
 
 /** With large text the title grows less than the rest, since it cannot be scrolled away. */
-export default function Header({ title, isOnline, isTextLarge, onBack }) {
+export default function Header({ title, isOnline, onBack }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row style={[styles.header, { paddingTop: insets.top }]}>
+    <Row style={styles.header}>
       <IconButton
         icon="arrow-back"
         label={t('common.back')}

@@ -1,6 +1,6 @@
 import { colors } from './colors.js';
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radius = { card: 12, banner: 40, round: 999 };
 

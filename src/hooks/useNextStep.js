@@ -6,7 +6,6 @@ import {
   selectPlace,
 } from '../store/progress/progressSelectors.js';
 import { useFileSource } from './useFileSource.js';
-import { useIsTextLarge } from './useIsTextLarge.js';
 import { useToday } from './useToday.js';
 
 /** The props of a ContinueCard with the route that it opens, or null when nothing is left to pass. */
@@ -15,7 +14,6 @@ export function useNextStep() {
   const step = useSelector(selectNextStep, shallowEqual);
   const hasBegun = useSelector((state) => Boolean(selectPlace(state).lessonId));
   const source = useFileSource(step?.lesson.picture?.path);
-  const isTextLarge = useIsTextLarge();
   if (!step) return null;
   const lessonId = step.lesson.id;
   const route = step.isQuiz ? ['Quiz', { lessonId }] : ['Lesson', { lessonId, shouldPlay: true }];
@@ -23,7 +21,6 @@ export function useNextStep() {
     lesson: step.lesson,
     isQuiz: step.isQuiz,
     hasBegun,
-    isTextLarge,
     source,
     route,
     onPress: () => navigation.navigate(...route),

@@ -1,31 +1,45 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import Later from '../components/Later.jsx';
+import StatusStrip from '../components/StatusStrip.jsx';
 import { colors } from '../constants/colors.js';
-import { useLaunch } from '../hooks/useLaunch.js';
+import { useLoad } from '../hooks/useLoad.js';
+import { selectHasFinishedWelcome } from '../store/settings/settingsSlice.js';
+import BackgroundWork from './BackgroundWork.jsx';
+import LaunchDamage from './LaunchDamage.jsx';
 import ReadFailure from './ReadFailure.jsx';
 import { ROUTE_GROUPS } from './routeGroups.js';
 import ScreenFrame from './ScreenFrame.jsx';
-import { loadAreas } from './useScreenGroup.js';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
-
-// Once the first screen is drawn. A failure shows when a screen asks for its area.
-const preloadAreas = () => setTimeout(() => loadAreas().catch(() => {}), 300);
+// iOS 26 would go back on a drag from anywhere, which the lesson's slider and the PDF viewer need.
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export default function AppNavigator({ launch }) {
-  const { firstRoute, hasFailed, retry } = useLaunch(launch);
+  const { value, isLoading, hasFailed, retry } = useLoad(launch);
+  const firstRoute = useSelector(selectHasFinishedWelcome) ? 'Home' : 'LanguageChoice';
 
-  if (hasFailed) return <ReadFailure onRetry={retry} />;
-  if (!firstRoute) return <View style={styles.splash} />;
+  if (isLoading) return <View style={styles.splash} />;
+  if (hasFailed || value.isDamaged)
+    return (
+      <>
+        <StatusStrip />
+        {hasFailed ? <ReadFailure onRetry={retry} /> : <LaunchDamage onRetry={retry} />}
+      </>
+    );
   return (
-    <NavigationContainer theme={THEME} onReady={preloadAreas} documentTitle={{ enabled: false }}>
-      <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ headerShown: false }}>
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator initialRouteName={firstRoute} screenOptions={OPTIONS}>
         {Object.keys(ROUTE_GROUPS).map((name) => (
           <Stack.Screen key={name} name={name} component={ScreenFrame} />
         ))}
       </Stack.Navigator>
+      <Later>
+        <BackgroundWork />
+      </Later>
     </NavigationContainer>
   );
 }

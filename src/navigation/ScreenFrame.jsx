@@ -4,11 +4,13 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmptyState from '../components/EmptyState.jsx';
 import Header from '../components/Header.jsx';
+import { FontScaleContext } from '../components/largeText.js';
 import Loading from '../components/Loading.jsx';
 import Notice from '../components/Notice.jsx';
 import Screen from '../components/Screen.jsx';
+import StatusStrip from '../components/StatusStrip.jsx';
 import { useIsOnline, useUnsavedChanges } from '../hooks/useDeviceState.js';
-import { useIsTextLarge } from '../hooks/useIsTextLarge.js';
+import { useServices } from '../hooks/useServices.js';
 import CrashBoundary from './CrashBoundary.jsx';
 import ReadFailure from './ReadFailure.jsx';
 import { ROUTE_GROUPS } from './routeGroups.js';
@@ -20,7 +22,7 @@ export default function ScreenFrame({ navigation, route }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const isTextLarge = useIsTextLarge();
+  const { display } = useServices();
   const saving = useUnsavedChanges();
   const { screens, hasFailed, retry } = useScreenGroup(group);
   const titleKey = group.titles[route.name];
@@ -56,17 +58,15 @@ export default function ScreenFrame({ navigation, route }) {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.frame}
     >
-      {titleKey && (
-        <Header
-          title={t(titleKey)}
-          isOnline={isOnline}
-          isTextLarge={isTextLarge}
-          onBack={() => navigation.goBack()}
-        />
-      )}
-      <CrashBoundary renderFallback={renderCrash}>
-        {content ?? (hasFailed ? <ReadFailure onRetry={retry} /> : <Loading />)}
-      </CrashBoundary>
+      <StatusStrip />
+      <FontScaleContext value={display.fontScale()}>
+        {titleKey && (
+          <Header title={t(titleKey)} isOnline={isOnline} onBack={() => navigation.goBack()} />
+        )}
+        <CrashBoundary renderFallback={renderCrash}>
+          {content ?? (hasFailed ? <ReadFailure onRetry={retry} /> : <Loading />)}
+        </CrashBoundary>
+      </FontScaleContext>
       {saving.hasUnsavedChanges && (
         <ScrollView style={[styles.warning, { marginBottom: insets.bottom }]}>
           <Notice

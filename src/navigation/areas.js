@@ -1,3 +1,6 @@
+// Hermes has no plural rules. Home counts nothing in words, so they load with the areas.
+import 'intl-pluralrules';
+
 // Every area but Home. This file is loaded after launch, and an area's code runs on its first use.
 export const AREAS = {
   Welcome: () => require('../screens/Welcome/index.js'),

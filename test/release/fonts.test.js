@@ -3,7 +3,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import * as fontkit from 'fontkit';
+import { fonts } from '../../src/constants/typography.js';
 import { formatFrancs } from '../../src/utils/formatNumbers.js';
+import { BUILT_IN_FONTS } from '../support/exportRelease.js';
 
 const TEXT_FOLDERS = [
   ...['i18n', 'constants', 'components', 'screens'].map((name) => `src/${name}`),
@@ -22,6 +24,13 @@ const text = TEXT_FOLDERS.flatMap((folder) =>
   .concat(ALPHABETS, formatFrancs(-15000))
   .join('')
   .replace(/[\n\r\t]/g, '');
+
+test('the built-in fonts go by the names in the type scale, on Android and on iOS', () => {
+  const androidName = (file) => path.parse(file).name;
+  const iosName = (file) => fontkit.openSync(file).postscriptName;
+  for (const nameOf of [androidName, iosName])
+    assert.deepEqual(BUILT_IN_FONTS.map(nameOf), Object.values(fonts));
+});
 
 for (const weight of ['Regular', 'Bold']) {
   test(`Noto Sans ${weight} has every character of the app’s text, in both cases`, () => {

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button.jsx';
 import ContinueCard from '../../components/ContinueCard.jsx';
-import RescueNotice from '../../components/RescueNotice.jsx';
+import Later from '../../components/Later.jsx';
 import Screen from '../../components/Screen.jsx';
-import { useAutomaticCopy } from '../../hooks/useAutomaticCopy.js';
 import { useNextStep } from '../../hooks/useNextStep.js';
 import { selectCourses } from '../../store/lessons/courseSelectors.js';
 import DownloadSummary from './DownloadSummary.jsx';
 import HomeBanner from './HomeBanner.jsx';
+import HomeRescue from './HomeRescue.jsx';
 import HomeStats from './HomeStats.jsx';
 import HomeTiles from './HomeTiles.jsx';
 
@@ -16,11 +16,12 @@ export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const courses = useSelector(selectCourses);
   const nextStep = useNextStep();
-  const { hasRescue } = useAutomaticCopy();
   const open = (route) => navigation.navigate(route);
   return (
     <Screen isDense banner={<HomeBanner onOpen={open} />}>
-      {hasRescue && <RescueNotice onOpen={() => open('Rescue')} />}
+      <Later>
+        <HomeRescue onOpen={() => open('Rescue')} />
+      </Later>
       {nextStep && <ContinueCard {...nextStep} />}
       <DownloadSummary hasCourses={courses.length > 0} onPress={() => open('PackList')} />
       <HomeTiles onOpen={open} />
@@ -31,7 +32,7 @@ export default function HomeScreen({ navigation }) {
         label={t('home.firstAid')}
         onPress={() => open('FirstAid')}
       />
-      {courses.length > 0 && <HomeStats courses={courses} />}
+      <Later>{courses.length > 0 && <HomeStats courses={courses} />}</Later>
     </Screen>
   );
 }

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import IconDisc from '../../components/IconDisc.jsx';
+import { useIsTextLarge } from '../../components/largeText.js';
 import Touchable from '../../components/Touchable.jsx';
 import { colors } from '../../constants/colors.js';
 import { cardSurface, space } from '../../constants/layout.js';
-import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 
 // Each tile has a colour of its own, to be found again by someone who cannot read its name.
 const TILES = [

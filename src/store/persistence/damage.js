@@ -4,6 +4,14 @@ import { REHYDRATE } from 'redux-persist';
 /** The storage answered, but a row is missing or is not JSON. Unlike a failed read, this lasts. */
 export class DamageError extends Error {}
 
+export function parseStored(text, subject) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new DamageError(`${subject} is not JSON.`);
+  }
+}
+
 /** Which slices their last read found damaged. Such a slice stays closed until it is replaced. */
 export const damageSlice = createSlice({
   name: 'damage',

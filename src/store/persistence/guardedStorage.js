@@ -1,4 +1,5 @@
 import { mapValues } from '../../utils/lists.js';
+import { parseStored } from './damage.js';
 import { decodeField, encodeField, fieldKeys, ROW_PREFIX } from './rows.js';
 
 const INDEX_KEY = 'nuku/index';
@@ -16,8 +17,8 @@ export function createGuardedStorage(storage, onWriteResult = () => {}) {
   const saved = new Map();
   const unsaved = new Map();
   let indexRead;
-  let layouts;
-  let generation;
+  let layouts = {};
+  let generation = 0;
   let writing = Promise.resolve();
   let nextWrite;
   let hasFailed = false;
@@ -26,8 +27,8 @@ export function createGuardedStorage(storage, onWriteResult = () => {}) {
 
   async function readIndex() {
     const text = await storage.getItem(INDEX_KEY);
-    const index =
-      text === null ? { format: INDEX_FORMAT, generation: 0, slices: {} } : JSON.parse(text);
+    if (text === null) return;
+    const index = parseStored(text, 'The index');
     if (index.format !== INDEX_FORMAT) throw new Error('The stored data has an unknown format.');
     ({ generation, slices: layouts } = index);
   }

@@ -1,6 +1,6 @@
 import { hashText } from '../../utils/random.js';
 import { isObject } from '../../utils/shapes.js';
-import { DamageError } from './damage.js';
+import { DamageError, parseStored } from './damage.js';
 
 // How a slice's fields map to storage rows. A field's layout is
 // { isTable, buckets: [[generation, rowCount]] }: see docs/stored-formats.md.
@@ -37,11 +37,7 @@ export function decodeField(path, layout, rows) {
   const buckets = layout.buckets.map((place, bucket) => {
     const texts = bucketKeys(path, bucket, place).map((key) => rows.get(key));
     if (texts.some((text) => !text)) throw new DamageError(`A row of ${path} is missing.`);
-    try {
-      return JSON.parse(texts.join(''));
-    } catch {
-      throw new DamageError(`A row of ${path} is not JSON.`);
-    }
+    return parseStored(texts.join(''), `A row of ${path}`);
   });
   return layout.isTable ? Object.assign({}, ...buckets) : buckets[0];
 }

@@ -20,7 +20,7 @@ export const STORED_SLICES = {
   forum: { slice: forumSlice, upgrades: [] },
 };
 
-/** Read before the first screen. The others wait for a screen that needs them. */
+/** Read before the first screen. The others are read after it, or on first use. */
 export const LAUNCH_SLICES = ['settings', 'packs', 'learners', 'progress'];
 
 export const sliceVersion = ({ upgrades }) => upgrades.length + 1;
