@@ -33,6 +33,7 @@ export default function Dialog({ isOpen, title, message, onClose, children }) {
           style={[styles.sheet, margins]}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
+          persistentScrollbar
         >
           <AppText role="heading" variant="title">
             {title}
