@@ -1,11 +1,11 @@
 import { formatInstant, toDay } from '../../utils/dates.js';
-import { mapValues } from '../../utils/lists.js';
+import { mapValues, pickKeys } from '../../utils/lists.js';
 import { isObject } from '../../utils/shapes.js';
 import { countRecords } from '../farm/changes.js';
 import { findInconsistency } from '../farm/integrity.js';
 import { LIMITS } from '../farm/vocabulary.js';
 import { BACKUP_SLICES } from './contents.js';
-import { isInstant, SLICE_SHAPES } from './shapes.js';
+import { dropUnknownFields, isInstant, SLICE_SHAPES } from './shapes.js';
 
 export const MAX_BACKUP_BYTES = 50e6;
 
@@ -17,7 +17,7 @@ export function nameBackup(now) {
   return `${APP}-${toDay(now)}-${time}m${String(now.getSeconds()).padStart(2, '0')}.json`;
 }
 
-const pickFields = (name, state) => mapValues(SLICE_SHAPES[name], (_, field) => state[field]);
+const pickFields = (name, state) => pickKeys(state, Object.keys(SLICE_SHAPES[name]));
 
 /** `versions` gives each slice's current version by name. */
 export const writeBackup = (state, versions, now) =>
@@ -76,7 +76,9 @@ export function readBackup(text, versions, upgrade) {
       pickFields(name, upgrade(name, file.slices[name].state, file.slices[name].version)),
     );
     const problem = findContentProblem(slices);
-    return problem ? { problem } : { exportedAt: file.exportedAt, slices };
+    if (problem) return { problem };
+    const farm = dropUnknownFields(slices.farm);
+    return { exportedAt: file.exportedAt, slices: { ...slices, farm } };
   } catch {
     return { problem: !text.trim() || text.includes(`"${APP}"`) ? 'damaged' : 'foreign' };
   }

@@ -1,5 +1,7 @@
 import { isDay } from '../../utils/dates.js';
+import { mapValues, pickKeys } from '../../utils/lists.js';
 import { isFlag, isObject, isText, oneOf, orNull, shape } from '../../utils/shapes.js';
+import { applyChanges, put } from '../farm/tables.js';
 import {
   ACTIVITY_TYPES,
   CATEGORIES,
@@ -14,8 +16,10 @@ import { LEARNER_SYMBOLS, MAX_LEARNERS } from '../learn/learners.js';
 
 // Plain predicates rather than Yup: a backup can hold half a million values.
 
+// Date would read '01/02/2027' as the second of January.
 export const isInstant = (value) =>
-  (isText(value) || Number.isFinite(value)) && !Number.isNaN(new Date(value).getTime());
+  (isText(value) ? isDay(value.slice(0, 10)) : Number.isFinite(value)) &&
+  !Number.isNaN(new Date(value).getTime());
 
 const isDate = (value) => isText(value) && isDay(value);
 // Ids are used as keys of plain objects, where 'constructor' would always be found.
@@ -29,7 +33,7 @@ const mapOf = (check) => (value) =>
   isObject(value) && Object.keys(value).every((key) => !(key in {}) && check(value[key], key));
 
 function recordsOf(fields) {
-  const isRecord = shape({ id: isId, createdAt: Number.isFinite, ...fields });
+  const isRecord = shape(fields);
   return mapOf((record, key) => isRecord(record) && record.id === key);
 }
 
@@ -37,58 +41,78 @@ const isNotes = orNull(text(LIMITS.notes));
 const isWeight = upTo(LIMITS.weightKg);
 const isLearner = shape({ id: isId, name: isText, symbol: oneOf(LEARNER_SYMBOLS) });
 
+const IDENTITY = { id: isId, createdAt: Number.isFinite };
+
+const RECORD_FIELDS = {
+  plots: { ...IDENTITY, name: text(LIMITS.name), areaHa: upTo(LIMITS.areaHa), notes: isNotes },
+  cycles: {
+    ...IDENTITY,
+    plotId: isId,
+    crop: text(LIMITS.name),
+    areaHa: upTo(LIMITS.areaHa),
+    sowingDate: isDate,
+    expectedHarvestDate: orNull(isDate),
+    status: oneOf(CYCLE_STATUSES),
+    yieldKg: orNull(upTo(Infinity)),
+  },
+  activities: {
+    ...IDENTITY,
+    cycleId: isId,
+    type: oneOf(ACTIVITY_TYPES),
+    date: isDate,
+    isPlanned: isFlag,
+    quantity: orNull(upTo(LIMITS.quantity)),
+    unit: orNull(text(LIMITS.shortText)),
+    costFcfa: orNull(isAmount),
+    transactionId: orNull(isId),
+  },
+  sheep: {
+    ...IDENTITY,
+    tag: text(LIMITS.shortText),
+    sex: oneOf(SEXES),
+    birthDate: orNull(isDate),
+    motherId: orNull(isId),
+    status: oneOf(SHEEP_STATUSES),
+    notes: isNotes,
+  },
+  sheepEvents: {
+    ...IDENTITY,
+    sheepId: isId,
+    type: oneOf(EVENT_TYPES),
+    date: isDate,
+    weightKg: (value, { type }) => isWeight(value) || (value === null && type !== 'weighing'),
+    amountFcfa: orNull(isAmount),
+    notes: isNotes,
+    transactionId: orNull(isId),
+  },
+  transactions: {
+    ...IDENTITY,
+    date: isDate,
+    kind: oneOf(KINDS),
+    category: (value, { kind }) => CATEGORIES[kind].includes(value),
+    amountFcfa: isAmount,
+    label: (value) => isText(value) && value.length <= LIMITS.name,
+    source: oneOf(['manual', 'activity', 'sheep_event']),
+    sourceId: orNull(isId),
+    isPlanned: (value, { source }) => value === false || (value === true && source === 'activity'),
+  },
+};
+
+/** A well-formed farm, less any field that Nuku does not write: no limit would bound its size. */
+export const dropUnknownFields = (farm) =>
+  applyChanges(
+    farm,
+    Object.entries(RECORD_FIELDS).flatMap(([table, fields]) => {
+      const count = Object.keys(fields).length;
+      return Object.values(farm[table])
+        .filter((record) => Object.keys(record).length > count)
+        .map((record) => put(table, pickKeys(record, Object.keys(fields))));
+    }),
+  );
+
 /** Each field of each slice that a backup holds, at the slice's current version. */
 export const SLICE_SHAPES = {
-  farm: {
-    plots: recordsOf({ name: text(LIMITS.name), areaHa: upTo(LIMITS.areaHa), notes: isNotes }),
-    cycles: recordsOf({
-      plotId: isId,
-      crop: text(LIMITS.name),
-      areaHa: upTo(LIMITS.areaHa),
-      sowingDate: isDate,
-      expectedHarvestDate: orNull(isDate),
-      status: oneOf(CYCLE_STATUSES),
-      yieldKg: orNull(upTo(Infinity)),
-    }),
-    activities: recordsOf({
-      cycleId: isId,
-      type: oneOf(ACTIVITY_TYPES),
-      date: isDate,
-      isPlanned: isFlag,
-      quantity: orNull(upTo(LIMITS.quantity)),
-      unit: orNull(text(LIMITS.shortText)),
-      costFcfa: orNull(isAmount),
-      transactionId: orNull(isId),
-    }),
-    sheep: recordsOf({
-      tag: text(LIMITS.shortText),
-      sex: oneOf(SEXES),
-      birthDate: orNull(isDate),
-      motherId: orNull(isId),
-      status: oneOf(SHEEP_STATUSES),
-      notes: isNotes,
-    }),
-    sheepEvents: recordsOf({
-      sheepId: isId,
-      type: oneOf(EVENT_TYPES),
-      date: isDate,
-      weightKg: (value, { type }) => isWeight(value) || (value === null && type !== 'weighing'),
-      amountFcfa: orNull(isAmount),
-      notes: isNotes,
-      transactionId: orNull(isId),
-    }),
-    transactions: recordsOf({
-      date: isDate,
-      kind: oneOf(KINDS),
-      category: (value, { kind }) => CATEGORIES[kind].includes(value),
-      amountFcfa: isAmount,
-      label: (value) => isText(value) && value.length <= LIMITS.name,
-      source: oneOf(['manual', 'activity', 'sheep_event']),
-      sourceId: orNull(isId),
-      isPlanned: (value, { source }) =>
-        value === false || (value === true && source === 'activity'),
-    }),
-  },
+  farm: mapValues(RECORD_FIELDS, recordsOf),
   learners: {
     all: (all) =>
       Array.isArray(all) &&

@@ -1,5 +1,6 @@
 import { MAX_BACKUP_BYTES, nameBackup } from '../../domain/backup/backupFile.js';
 import { BACKUP_SLICES } from '../../domain/backup/contents.js';
+import { pickKeys, sumBy } from '../../utils/lists.js';
 import {
   localDataErased,
   openSlices,
@@ -8,7 +9,6 @@ import {
   slicesReplaced,
 } from '../persistence/persistenceThunks.js';
 import { PACKS_FOLDER, PERSONAL_FOLDER } from '../persistence/storedFolders.js';
-import { sumBy } from '../../utils/lists.js';
 import { betweenCopies, discardRescue, writeCopy } from './automaticCopy.js';
 import { composeBackup, openForReplacing, parseBackup } from './backupText.js';
 
@@ -41,13 +41,11 @@ export const pickBackup =
     }
   };
 
-const pickSlices = (slices, names) => Object.fromEntries(names.map((name) => [name, slices[name]]));
-
 /** One write saves `action` and gives each damaged slice its state in `slices`, or an empty one. */
 const saveOverDamage =
   (action, damaged, slices = {}) =>
   async (dispatch) => {
-    await dispatch(saveChange(action, pickSlices(slices, damaged)));
+    await dispatch(saveChange(action, pickKeys(slices, damaged)));
     // They are stored either way, and a screen that cannot read one offers Retry.
     await dispatch(openSlices(damaged)).catch(() => {});
   };
@@ -61,7 +59,7 @@ export const restoreBackup =
   async (dispatch) => {
     const damaged = await dispatch(openForReplacing());
     const sound = isOwn ? [] : BACKUP_SLICES.filter((name) => !damaged.includes(name));
-    await dispatch(saveOverDamage(slicesReplaced(pickSlices(slices, sound)), damaged, slices));
+    await dispatch(saveOverDamage(slicesReplaced(pickKeys(slices, sound)), damaged, slices));
     if (!path) return;
     // The data is back either way; on a failure the copy merely stays on offer.
     await dispatch(writeCopy())

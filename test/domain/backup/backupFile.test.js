@@ -29,6 +29,10 @@ test('a backup reads back, also after a Windows editor has saved it', () => {
   expect(parseBackup(edited).slices).toEqual(SLICES);
 });
 
+test('a field that another program added to a record is left out', () => {
+  expect(parseBackup(tamper('farm.sheep.ram.remarks', 'checked')).slices).toEqual(SLICES);
+});
+
 test.each(Object.keys(SLICE_SHAPES))('a backup holds every field of the %s slice', (name) => {
   expect(Object.keys(SLICE_SHAPES[name]).sort()).toEqual(
     Object.keys(STORED_SLICES[name].slice.getInitialState()).sort(),
@@ -41,6 +45,7 @@ test.each([
   ['slices.games.version', 99, 'newer'],
   ['slices.progress', undefined, 'damaged'],
   ['exportedAt', 'yesterday', 'damaged'],
+  ['exportedAt', '01/02/2027', 'damaged'],
   ['farm.plots', [], 'badValue'],
   ['farm.plots.plot.areaHa', '1', 'badValue'],
   ['farm.plots.plot.id', 'other', 'badValue'],
