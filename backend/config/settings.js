@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
-
-export const REGION = 'europe-west1';
+import { REGION } from '../shared/region.js';
 
 /** Bounds the bill: each instance serves 80 requests at a time. */
 export const FUNCTION_OPTIONS = { region: REGION, maxInstances: 10 };

@@ -1,4 +1,4 @@
-const REGION = 'europe-west1';
+import { REGION } from '../../backend/shared/region.js';
 
 /** Checks the settings that a release was built with. `functionsUrl` never ends in a slash. */
 export function readBackendSettings({ apiKey, projectId, functionsUrl }) {
