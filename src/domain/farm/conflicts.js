@@ -1,4 +1,4 @@
-import { isHarvest } from './crops.js';
+import { isHarvest, isUnderWay } from './crops.js';
 import {
   isEventAllowed,
   isExit,
@@ -53,12 +53,28 @@ function checkEvent(farm, event, newTag) {
 
 const isEarlyHarvest = (activity, cycle) => isHarvest(activity) && activity.date < cycle.sowingDate;
 
+// An area that is already stored stays valid: a plot may have shrunk since an old crop.
+const isAreaNew = (table, { id, areaHa }) => areaHa !== table[id]?.areaHa;
+
+function checkPlot(farm, plot) {
+  const isTooSmall = listWhere(farm.cycles, 'plotId', plot.id).some(
+    (cycle) => isUnderWay(cycle) && cycle.areaHa > plot.areaHa,
+  );
+  return [['areaHa', 'underCycle', isTooSmall && isAreaNew(farm.plots, plot)]];
+}
+
+function checkCycle(farm, cycle) {
+  const isTooLarge = cycle.areaHa > farm.plots[cycle.plotId].areaHa;
+  const activities = listWhere(farm.activities, 'cycleId', cycle.id);
+  return [
+    ['areaHa', 'overPlot', isTooLarge && isAreaNew(farm.cycles, cycle)],
+    ['sowingDate', 'afterHarvest', activities.some((each) => isEarlyHarvest(each, cycle))],
+  ];
+}
+
 const CHECKS = {
-  plots: () => [],
-  cycles(farm, cycle) {
-    const activities = listWhere(farm.activities, 'cycleId', cycle.id);
-    return [['sowingDate', 'afterHarvest', activities.some((each) => isEarlyHarvest(each, cycle))]];
-  },
+  plots: checkPlot,
+  cycles: checkCycle,
   activities: (farm, activity) => [
     ['date', 'beforeSowing', isEarlyHarvest(activity, farm.cycles[activity.cycleId])],
   ],

@@ -22,7 +22,7 @@ export function settleCycle(cycle, activities, { before, after }) {
   return { ...cycle, status, yieldKg: sumYield(activities) };
 }
 
-const isUnderWay = ({ status }) => status === 'planned' || status === 'growing';
+export const isUnderWay = ({ status }) => status === 'planned' || status === 'growing';
 
 /** Each plot with its cycles under way or, failing those, its last one. */
 export function listPlots(plots, cycles) {

@@ -1,5 +1,8 @@
 import { describeFields, openForm } from '../../../src/domain/farm/forms.js';
-import { fillForm, openSmallFarm, TODAY } from '../../support/farmBook.js';
+import { applyChanges, put } from '../../../src/domain/farm/tables.js';
+import { parseBackup } from '../../../src/store/backup/backupText.js';
+import { fillForm, openBook, openSmallFarm, TODAY } from '../../support/farmBook.js';
+import { sampleBackup } from '../../support/sampleBackup.js';
 
 const VALID = {
   plots: { name: 'Colline', areaHa: '1' },
@@ -19,6 +22,7 @@ test.each([
   ['plots', 'areaHa', '', 'missing'],
   ['plots', 'areaHa', '0', 'notPositive'],
   ['plots', 'areaHa', '1000,1', 'tooLarge.areaHa'],
+  ['cycles', 'areaHa', '1,01', 'overPlot'],
   ['cycles', 'sowingDate', TOMORROW, 'future'],
   ['cycles', 'expectedHarvestDate', '2027-03-14', 'beforeSowing'],
   ['activities', 'type', '', 'notChosen'],
@@ -67,6 +71,23 @@ test('a record can still be corrected on a phone whose clock has fallen behind',
   expect(
     fillForm(farm, 'cycles', 'cycle', { today: '2015-01-01', crop: 'cocoa' }).problems,
   ).toEqual({});
+});
+
+test('a plot can shrink below a crop only once that crop is over', () => {
+  const book = openSmallFarm();
+  expect(book.save('plots', 'plot', { areaHa: '0,5' })).toEqual({ areaHa: 'underCycle' });
+  book.save('cycles', 'cycle', { status: 'harvested' });
+  expect(book.save('plots', 'plot', { areaHa: '0,5' })).toEqual({});
+  expect(book.farm.cycles.cycle.areaHa).toBe(1);
+});
+
+test('a crop stored larger than its plot is restored, and both can still be edited', () => {
+  const stored = applyChanges(farm, [put('cycles', { ...farm.cycles.cycle, areaHa: 3 })]);
+  const book = openBook(parseBackup(sampleBackup({ farm: stored })).slices.farm);
+  expect(book.farm).toEqual(stored);
+  expect(book.save('cycles', 'cycle', { crop: 'maize' })).toEqual({});
+  expect(book.save('plots', 'plot', { name: 'Nord' })).toEqual({});
+  expect(book.save('cycles', 'cycle', { areaHa: '2' })).toEqual({ areaHa: 'overPlot' });
 });
 
 test('a mother is a ewe, older than her lamb and not its descendant', () => {
