@@ -9,12 +9,16 @@ const partsOf = (postId, sizeBytes) =>
     photoParts.doc(`${postId}_${at}`),
   );
 
-/** Adds the photo to its post's batch, and gives what the post stores of it. */
-export function addPhoto(batch, postId, { bytes, width, height }) {
+/** Adds the photo to its post's batch or transaction, and gives what the post stores of it. */
+export function addPhoto(writes, postId, { bytes, width, height }) {
   partsOf(postId, bytes.length).forEach((part, at) =>
-    batch.create(part, { bytes: bytes.subarray(at * PART_BYTES, (at + 1) * PART_BYTES) }),
+    writes.set(part, { bytes: bytes.subarray(at * PART_BYTES, (at + 1) * PART_BYTES) }),
   );
   return { sizeBytes: bytes.length, width, height };
+}
+
+export function dropPhoto(writes, { id, photo }) {
+  for (const part of partsOf(id, photo?.sizeBytes ?? 0)) writes.delete(part);
 }
 
 export async function findPhoto(postId) {

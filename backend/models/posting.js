@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { FieldValue, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import { database, posts, topics } from '../config/database.js';
 import { indexWords } from '../shared/topicSearch.js';
-import { addPhoto } from './photos.js';
+import { addPhoto, dropPhoto } from './photos.js';
 import { isShown, toRecord, viewPost, viewTopic } from './views.js';
 
 export const ID_PATTERN = /^[0-9a-f]{24}$/;
@@ -10,8 +10,9 @@ export const ID_PATTERN = /^[0-9a-f]{24}$/;
 const deriveId = (...parts) =>
   createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 24);
 
-const stamp = (member, clientId) => ({
+const stamp = (member, clientId, revision = 0) => ({
   clientId,
+  revision,
   authorId: member.id,
   authorName: member.displayName,
   authorRole: member.role,
@@ -26,10 +27,20 @@ export const countReply = (reply, step) => ({
   answerCount: FieldValue.increment(reply.isAnswer ? step : 0),
 });
 
-/** A retry's batch fails whole on its `create`, so it changes nothing and gets the same answer. */
-async function commitOnce(batch, uid, { topicId, postId }) {
-  await batch.commit().catch((error) => {
+/** Only a later revision replaces a post, so a first text that arrives late undoes nothing. */
+const correct = (postId, revision, rewrite) =>
+  database.runTransaction(async (transaction) => {
+    const post = await transaction.get(posts.doc(postId));
+    if (isShown(post) && revision > (post.get('revision') ?? 0)) {
+      rewrite(transaction, { revision, isEdited: true }, toRecord(post));
+    }
+  });
+
+/** A retry's batch fails whole on its `create`, so it adds nothing and counts nothing twice. */
+async function commitOnce(batch, uid, { topicId, postId, revision, rewrite }) {
+  await batch.commit().catch(async (error) => {
     if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+    if (revision > 0) await correct(postId, revision, rewrite);
   });
   const [topic, post] = await database.getAll(topics.doc(topicId), posts.doc(postId));
   return isShown(post)
@@ -38,36 +49,34 @@ async function commitOnce(batch, uid, { topicId, postId }) {
 }
 
 /** A topic and its first post share one id. */
-export function addTopic(member, { clientId, category, title, body, photo }) {
+export function addTopic(member, { clientId, revision, category, title, body, photo }) {
   const id = deriveId('topic', member.id, clientId);
-  const origin = stamp(member, clientId);
+  const origin = stamp(member, clientId, revision);
+  const heading = { category, title, words: indexWords({ title, body }) };
+  const addContent = (writes) => ({ body, photo: photo ? addPhoto(writes, id, photo) : null });
+
+  function rewrite(transaction, marks, stored) {
+    dropPhoto(transaction, stored);
+    transaction.update(topics.doc(id), { ...marks, ...heading });
+    transaction.update(posts.doc(id), { ...marks, ...addContent(transaction) });
+  }
+
   const batch = database.batch();
-  batch.create(topics.doc(id), {
-    ...origin,
-    category,
-    title,
-    words: indexWords({ title, body }),
-    replyCount: 0,
-    answerCount: 0,
-  });
-  batch.create(posts.doc(id), {
-    ...origin,
-    topicId: id,
-    body,
-    ...(photo && { photo: addPhoto(batch, id, photo) }),
-  });
-  return commitOnce(batch, member.id, { topicId: id, postId: id });
+  batch.create(topics.doc(id), { ...origin, ...heading, replyCount: 0, answerCount: 0 });
+  batch.create(posts.doc(id), { ...origin, topicId: id, ...addContent(batch) });
+  return commitOnce(batch, member.id, { topicId: id, postId: id, revision, rewrite });
 }
 
-export async function addReply(member, { clientId, topicId, body }) {
+export async function addReply(member, { clientId, revision, topicId, body }) {
   const topic = await topics.doc(topicId).get();
   if (!isShown(topic)) return null;
   const postId = deriveId('reply', member.id, clientId, topicId);
   const isAnswer = topic.get('authorId') !== member.id;
-  const reply = { ...stamp(member, clientId), topicId, body, isAnswer };
+  const reply = { ...stamp(member, clientId, revision), topicId, body, isAnswer };
+  const rewrite = (transaction, marks) => transaction.update(posts.doc(postId), { ...marks, body });
   const batch = database
     .batch()
     .create(posts.doc(postId), reply)
     .update(topic.ref, countReply(reply, 1));
-  return commitOnce(batch, member.id, { topicId, postId });
+  return commitOnce(batch, member.id, { topicId, postId, revision, rewrite });
 }

@@ -12,7 +12,11 @@ const viewAuthorship = (uid, record) => ({
   authorName: record.authorName,
   authorRole: record.authorRole,
   createdAt: record.createdAt.toDate().toISOString(),
-  ...(record.authorId === uid && { isMine: true, clientId: record.clientId }),
+  ...(record.authorId === uid && {
+    isMine: true,
+    clientId: record.clientId,
+    revision: record.revision,
+  }),
 });
 
 export const viewTopic = (uid, topic) => ({
@@ -27,5 +31,6 @@ export const viewPost = (uid, post) => ({
   ...viewAuthorship(uid, post),
   topicId: post.topicId,
   body: post.body,
+  ...(post.isEdited && { isEdited: true }),
   ...(post.photo && { photo: post.photo, photoUrl: `forumPhoto/${post.id}` }),
 });

@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import { object, string } from 'yup';
+import { number, object, string } from 'yup';
 import { forumCall } from '../middleware/forumCall.js';
 import { readPhoto } from '../middleware/readPhoto.js';
 import { validate } from '../middleware/validate.js';
@@ -14,6 +14,7 @@ import { memberSchema, replySchema, searchSchema, topicSchema } from '../shared/
 const text = string().strict();
 const id = text.required().matches(ID_PATTERN);
 const clientId = text.required().matches(/^[\w-]{1,64}$/);
+const revision = number().integer().min(0).max(Number.MAX_SAFE_INTEGER);
 const cursor = text.matches(CURSOR_PATTERN);
 
 function orNotFound(result) {
@@ -55,7 +56,7 @@ export const getTopic = forumCall(
 export const createTopic = forumCall(
   {
     name: 'createTopic',
-    schema: topicSchema.shape({ clientId, photo: text.min(1) }),
+    schema: topicSchema.shape({ clientId, revision, photo: text.min(1) }),
     timeoutSeconds: UPLOAD_SECONDS,
     memory: '1GiB',
   },
@@ -64,7 +65,7 @@ export const createTopic = forumCall(
 );
 
 export const createPost = forumCall(
-  { name: 'createPost', schema: replySchema.shape({ topicId: id, clientId }) },
+  { name: 'createPost', schema: replySchema.shape({ topicId: id, clientId, revision }) },
   async (caller, reply) => orNotFound(await addReply(await identify(caller), reply)),
 );
 

@@ -4,6 +4,7 @@ import { beforeEach, test } from 'node:test';
 import { Timestamp } from 'firebase-admin/firestore';
 import { members, photoParts, usage } from '../../backend/config/database.js';
 import { HOURLY_CALLS } from '../../backend/config/settings.js';
+import { settlePost } from '../../backend/models/moderation.js';
 import { findPhoto } from '../../backend/models/photos.js';
 import * as functions from '../../backend/routes/forumRoutes.js';
 
@@ -118,6 +119,49 @@ test('a retry changes nothing, and another member’s same clientId overwrites n
   await member.reply(first.id, { clientId: 'same' });
   assert.deepEqual(await member.titles(), ['Du voisin', 'Une question']);
   assert.equal((await member.read(first.id)).posts.length, 2);
+});
+
+test('a later revision replaces a reply in place, and says so', async () => {
+  const { id } = await (await newMember()).ask();
+  const send = (revision, body) => member.reply(id, { clientId: 'same', revision, body });
+  const first = await send(undefined, 'Un');
+  await Promise.all([send(2, 'Trois'), send(1, 'Deux')]);
+  await send(1, 'Deux');
+  await send(null, 'Un');
+  const { topic, posts } = await member.read(id);
+  assert.deepEqual(posts.slice(1), [{ ...first, body: 'Trois', revision: 2, isEdited: true }]);
+  assert.equal(topic.replyCount, 1);
+  for (const wrong of [-1, 1.5, 'next']) await refuses(send(wrong, 'Quatre'), 'revision');
+});
+
+test('a correction whose first text never arrived is an ordinary post', async () => {
+  const { id } = await member.ask();
+  const post = await member.reply(id, { revision: 1, body: 'Deux' });
+  assert.deepEqual([post.body, post.isEdited], ['Deux', undefined]);
+});
+
+test('a corrected topic keeps its replies, and changes its search words and photo', async () => {
+  const send = (revision, title, photo) =>
+    member.ask({ clientId: 'same', revision, title, photo: photo?.toString('base64') });
+  const { id } = await send(0, 'Mon gombo', await aPhoto(TWO_MB));
+  await member.reply(id);
+
+  const small = await aPhoto();
+  assert.equal((await send(1, 'Mon manioc', small)).replyCount, 1);
+  assert.deepEqual([await findPhoto(id), (await photoParts.get()).size], [small, 1]);
+  assert.deepEqual(await member.titles({ query: 'gombo' }), []);
+  assert.deepEqual(await member.titles({ query: 'manioc' }), ['Mon manioc']);
+
+  await send(2, 'Mon manioc');
+  assert.deepEqual([await findPhoto(id), (await photoParts.get()).size], [null, 0]);
+});
+
+test('a correction neither shows a hidden post nor changes what was reported', async () => {
+  const { id } = await member.ask({ clientId: 'same', body: 'Arnaque' });
+  await (await newMember({ role: 'advisor' })).report(id);
+  assert.equal(await member.ask({ clientId: 'same', revision: 1, body: 'Bonjour' }), null);
+  await settlePost(id, false);
+  assert.equal((await member.read(id)).posts[0].body, 'Arnaque');
 });
 
 for (const authorCount of [50, 1]) {

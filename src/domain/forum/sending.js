@@ -22,3 +22,19 @@ export function afterFailure(item, trouble) {
   const isFinal = failures >= MAX_FAILURES || LASTING_TROUBLES.includes(trouble);
   return { ...item, failures, trouble, syncState: isFinal ? 'failed' : 'queued' };
 }
+
+/** A correction keeps its post's clientId, and takes the next revision. The first text has none. */
+const revisionOf = (post) => post.revision ?? 0;
+
+/** Whether `post` is this item of the outbox as last corrected, rather than an earlier text of it. */
+export const isUpToDate = (post, item) =>
+  post.clientId === item.clientId && revisionOf(post) >= revisionOf(item);
+
+/** The cache counts too: a list may show that a post had arrived while it is being corrected. */
+export function nextRevision({ outbox, topics, threads }, clientId) {
+  const posts = Object.values(threads).flatMap((thread) => thread.posts);
+  const texts = [...outbox, ...Object.values(topics), ...posts].filter(
+    (post) => post.clientId === clientId,
+  );
+  return Math.max(0, ...texts.map(revisionOf)) + 1;
+}

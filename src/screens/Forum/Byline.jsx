@@ -13,7 +13,13 @@ const SYNC_PILLS = {
 };
 
 /** Who wrote a post or topic and, for the member's own, where its sending stands. */
-export default function Byline({ authorName, authorRole, isMine, syncState = isMine && 'sent' }) {
+export default function Byline({
+  authorName,
+  authorRole,
+  isMine,
+  isEdited,
+  syncState = isMine && 'sent',
+}) {
   const { t } = useTranslation();
   return (
     <Row shouldWrap>
@@ -24,6 +30,7 @@ export default function Byline({ authorName, authorRole, isMine, syncState = isM
       </View>
       {authorRole === 'advisor' && <Pill {...describeRole(t, authorRole)} />}
       {syncState && <Pill {...SYNC_PILLS[syncState]} label={t(`forum.sync.${syncState}`)} />}
+      {isEdited && <Pill icon="pencil" label={t('forum.topic.edited')} />}
     </Row>
   );
 }

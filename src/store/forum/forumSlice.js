@@ -1,6 +1,6 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 import { byCreation, findOverflow, mergeById } from '../../domain/forum/cache.js';
-import { afterFailure } from '../../domain/forum/sending.js';
+import { afterFailure, isUpToDate } from '../../domain/forum/sending.js';
 import { localDataErased } from '../persistence/persistenceThunks.js';
 
 const REMEMBERED_REPORTS = 500;
@@ -26,16 +26,16 @@ function remember(state, topics, thread) {
   if (thread) state.threads[thread.id] = { ...thread, posts: thread.posts.sort(byCreation), seen };
 
   // A post that the server shows has arrived, even if the answer to its sending was lost.
-  const arrived = [...topics, ...(thread?.posts ?? [])].map(({ clientId }) => clientId);
-  dropFromOutbox(state, arrived);
+  const shown = [...topics, ...(thread?.posts ?? [])];
+  dropFromOutbox(state, (item) => shown.some((post) => isUpToDate(post, item)));
 
   const { topicIds, threadIds } = findOverflow(current(state));
   for (const id of topicIds) delete state.topics[id];
   for (const id of threadIds) delete state.threads[id];
 }
 
-function dropFromOutbox(state, clientIds) {
-  const kept = state.outbox.filter(({ clientId }) => !clientIds.includes(clientId));
+function dropFromOutbox(state, isDropped) {
+  const kept = state.outbox.filter((item) => !isDropped(item));
   if (kept.length < state.outbox.length) state.outbox = kept;
 }
 
@@ -71,7 +71,7 @@ export const forumSlice = createSlice({
       if (!item.topicId && state.draft?.replacedId === (replacedId ?? null)) state.draft = null;
     },
     postSent(state, { payload: { clientId, topic, post } }) {
-      dropFromOutbox(state, [clientId]);
+      dropFromOutbox(state, (item) => item.clientId === clientId);
       if (!post) return;
       const { posts = [], cursor = null } = state.threads[topic.id] ?? {};
       remember(state, [topic], { id: topic.id, posts: mergeById(posts, [post]), cursor });
@@ -81,7 +81,8 @@ export const forumSlice = createSlice({
         item.clientId === clientId ? afterFailure(item, trouble) : item,
       );
     },
-    postDiscarded: (state, { payload }) => dropFromOutbox(state, [payload]),
+    postDiscarded: (state, { payload }) =>
+      dropFromOutbox(state, (item) => item.clientId === payload),
     postReported(state, { payload }) {
       state.reportedIds = [...state.reportedIds, payload].slice(-REMEMBERED_REPORTS);
       state.unsentReports.push(payload);
@@ -111,5 +112,4 @@ export const {
 
 export const selectForum = (state) => state.forum;
 export const selectMember = (state) => state.forum.member;
-export const selectOutbox = (state) => state.forum.outbox;
 export const selectDraft = (state) => state.forum.draft;

@@ -1,4 +1,4 @@
-import { RETRY_DELAYS_MS, troubleOf } from '../../domain/forum/sending.js';
+import { isUpToDate, RETRY_DELAYS_MS, troubleOf } from '../../domain/forum/sending.js';
 import { selectIsOnline } from '../device/deviceSlice.js';
 import { settingsChanged } from '../settings/settingsSlice.js';
 import { saveWithPhotos } from './forumPhotos.js';
@@ -23,11 +23,12 @@ function createSender(dispatch, getState, { files, forum }) {
     }
   }
 
-  const upload = async ({ clientId, topicId, category, title, body, photoPath }) =>
+  const upload = async ({ clientId, revision, topicId, category, title, body, photoPath }) =>
     topicId
-      ? forum.createPost({ clientId, topicId, body })
+      ? forum.createPost({ clientId, revision, topicId, body })
       : forum.createTopic({
           clientId,
+          revision,
           category,
           title,
           body,
@@ -38,8 +39,8 @@ function createSender(dispatch, getState, { files, forum }) {
     const { clientId } = item;
     const changesBefore = connectionChanges;
     const { error, ...answer } = await upload(item).catch((failure) => ({ error: failure }));
-    const findItem = () => read().outbox.find((other) => other.clientId === clientId);
-    // It was erased meanwhile, or the member signed out.
+    const findItem = () => read().outbox.find((other) => isUpToDate(item, other));
+    // It was erased or corrected meanwhile, or the member signed out.
     if (!findItem()) return;
     if (!error) return dispatch(saveWithPhotos(postSent({ clientId, ...answer })));
     // A call that the loss of the connection cut short is not one of the three failures.

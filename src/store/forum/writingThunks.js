@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { nextRevision } from '../../domain/forum/sending.js';
 import { settingsChanged } from '../settings/settingsSlice.js';
 import { keepPhoto, saveWithPhotos } from './forumPhotos.js';
 import {
@@ -7,7 +8,7 @@ import {
   postQueued,
   postReported,
   selectDraft,
-  selectOutbox,
+  selectForum,
 } from './forumSlice.js';
 import { sendQueued } from './sender.js';
 
@@ -20,17 +21,21 @@ const enqueue = (action) => async (dispatch) => {
 
 /**
  * Queues a topic { category, title, body, photoPath } or a reply { topicId, title, body }, in place
- * of the failed post `replacedId` if there is one. A changed post gets a new clientId: under the
- * old one, a server that had saved the first text would ignore the correction.
+ * of the failed post `replacedId` if there is one. That post may have arrived after all, so its
+ * correction goes under the same clientId, and the server replaces the first text.
  */
 export const queuePost =
   (fields, replacedId) =>
   (dispatch, getState, { clock }) => {
-    const replaced = selectOutbox(getState()).find(({ clientId }) => clientId === replacedId);
+    const forum = selectForum(getState());
+    const replaced = forum.outbox.find(({ clientId }) => clientId === replacedId);
     const isSame = replaced && Object.keys(fields).every((key) => fields[key] === replaced[key]);
+    const identity = replacedId
+      ? { clientId: replacedId, revision: nextRevision(forum, replacedId) }
+      : { clientId: nanoid() };
     const item = isSame
       ? replaced
-      : { ...replaced, ...fields, clientId: nanoid(), createdAt: clock.now().toISOString() };
+      : { ...fields, ...identity, createdAt: clock.now().toISOString() };
     return dispatch(enqueue(postQueued({ item, replacedId })));
   };
 

@@ -28,12 +28,14 @@ export async function wait(ms = 0) {
   for (let turn = 0; turn < 10; turn += 1) await jest.advanceTimersByTimeAsync(0);
 }
 
-/** A signed-in phone, whose forum saves each clientId once. A picked photo's uri is its size. */
+/** A signed-in phone, whose forum keeps one post a clientId. A picked photo's uri is its size. */
 export async function createForumPhone() {
   const saved = new Map();
-  async function save({ clientId, topicId, ...fields }) {
-    if (!saved.has(clientId)) {
-      saved.set(clientId, aPost(900 + saved.size, { ...fields, clientId, isMine: true }));
+  async function save({ clientId, topicId, revision = 0, ...fields }) {
+    const stored = saved.get(clientId);
+    if (!stored || revision > stored.revision) {
+      const text = { ...stored, ...fields, clientId, revision, isMine: true };
+      saved.set(clientId, aPost(900 + saved.size, text));
     }
     const post = saved.get(clientId);
     return { topic: aTopic(1, { id: topicId ?? post.id }), post };

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { signOut } from '../../../src/store/forum/accountThunks.js';
+import { fetchThread } from '../../../src/store/forum/readingThunks.js';
 import {
   attachPhoto,
   discardPost,
@@ -84,20 +85,67 @@ test('calls cut short by the loss of the connection use none of the three attemp
   expect(phone.state().outbox).toMatchObject([{ syncState: 'queued', failures: 0 }]);
 });
 
-test.each([
-  ['resent', (item) => phone.dispatch(resendPost(item)), ['un']],
-  ['saved unchanged', (item) => reply('un', item.clientId), ['un']],
-  ['corrected', (item) => reply('une', item.clientId), ['un', 'une']],
-])('a failed post that had in fact arrived, then %s', async (name, act, bodies) => {
-  phone.forum.createPost.mockImplementation((post) =>
-    phone.save(post).then(() => Promise.reject(failure('internal'))),
-  );
-  await reply('un');
-  await wait(HOUR);
-  phone.forum.createPost.mockImplementation(phone.save);
-  await act(phone.state().outbox[0]);
-  await wait();
-  expect([phone.sentBodies(), phone.state().outbox]).toEqual([bodies, []]);
+describe('a failed post that had in fact arrived', () => {
+  let item;
+
+  async function readThread() {
+    const { topic, post } = await phone.save(item);
+    phone.forum.getTopic.mockResolvedValue({ topic, posts: [post], cursor: null });
+    await phone.dispatch(fetchThread('t1'));
+  }
+
+  async function replyUnanswered(...args) {
+    phone.forum.createPost.mockImplementation((post) =>
+      phone.save(post).then(() => Promise.reject(failure('internal'))),
+    );
+    await reply(...args);
+    await wait(HOUR);
+    phone.forum.createPost.mockImplementation(phone.save);
+    [item] = phone.state().outbox;
+  }
+
+  async function expectOnePost(body) {
+    await phone.setOnline(true);
+    const { outbox, threads } = phone.state();
+    expect([phone.sentBodies(), threads.t1.posts, outbox]).toMatchObject([[body], [{ body }], []]);
+  }
+
+  beforeEach(() => replyUnanswered('un'));
+
+  test.each([
+    ['resent', () => phone.dispatch(resendPost(item)), 'un'],
+    ['saved unchanged', () => reply('un', item.clientId), 'un'],
+    ['corrected', () => reply('une', item.clientId), 'une'],
+  ])('is one post once %s', async (name, act, body) => {
+    await act();
+    await expectOnePost(body);
+  });
+
+  test('keeps its queued correction when the topic shows its first text', async () => {
+    await phone.setOnline(false);
+    await reply('une', item.clientId);
+    await readThread();
+    await expectOnePost('une');
+  });
+
+  test('takes a correction that was being typed when the topic showed it', async () => {
+    await replyUnanswered('une', item.clientId);
+    await readThread();
+    expect(phone.state().outbox).toEqual([]);
+    await reply('deux', item.clientId);
+    await expectOnePost('deux');
+  });
+
+  test('takes a correction made while it is being sent again', async () => {
+    let answer;
+    phone.forum.createPost.mockImplementationOnce(
+      (post) => new Promise((resolve) => (answer = () => resolve(phone.save(post)))),
+    );
+    await phone.dispatch(resendPost(item));
+    await reply('une', item.clientId);
+    answer();
+    await expectOnePost('une');
+  });
 });
 
 test('a post that cannot be stored is refused, and never sent', async () => {
