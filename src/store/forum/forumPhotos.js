@@ -12,19 +12,23 @@ const ENCODINGS = [
   { side: 800, quality: 0.4 },
 ];
 
-/** Re-encodes a photo until it is light, out of the cache that Android may clear. Gives its path. */
-export const keepPhoto =
-  (uri) =>
-  async (dispatch, getState, { files, photos }) => {
-    for (const encoding of ENCODINGS) {
-      const path = `${PHOTOS_FOLDER}/${nanoid()}.jpg`;
-      await files.keep(await photos.encode(uri, encoding), path);
-      const limit = encoding === ENCODINGS.at(-1) ? PHOTO_MAX_BYTES : TARGET_BYTES;
-      if ((await files.size(path)) <= limit) return path;
-      await files.remove(path);
-    }
-    throw new Error('The photo is over 2 MB after compression.');
-  };
+async function compress(uri, { files, photos }) {
+  for (const encoding of ENCODINGS) {
+    const path = `${PHOTOS_FOLDER}/${nanoid()}.jpg`;
+    await files.keep(await photos.encode(uri, encoding), path);
+    const limit = encoding === ENCODINGS.at(-1) ? PHOTO_MAX_BYTES : TARGET_BYTES;
+    if ((await files.size(path)) <= limit) return path;
+    await files.remove(path);
+  }
+  throw new Error('The photo is over 2 MB after compression.');
+}
+
+/**
+ * Keeps a light copy of a photo, out of the cache that Android may clear, and gives its path. The
+ * picker's copy still has its GPS tags; if it cannot be removed now, it goes with the next photo's.
+ */
+export const keepPhoto = (uri) => (dispatch, getState, services) =>
+  compress(uri, services).finally(() => services.photos.clearOriginals().catch(() => {}));
 
 const photoPaths = ({ forum }) =>
   [forum.draft, ...forum.outbox].map((item) => item?.photoPath).filter(Boolean);

@@ -45,7 +45,11 @@ export async function createForumPhone() {
   const phone = createTestPhone({
     request: async (uri) => ({ arrayBuffer: async () => Buffer.alloc(Number(uri)) }),
     network: { watch: (listener) => (notify = listener) },
-    photos: { pick: jest.fn(async () => ({ uri: '3' })), encode: jest.fn(async (uri) => uri) },
+    photos: {
+      pick: jest.fn(async () => ({ uri: '3' })),
+      encode: jest.fn(async (uri) => uri),
+      clearOriginals: jest.fn(async () => {}),
+    },
     forum: {
       signIn: async (displayName) => ({ id: 'me', displayName, role: 'producer' }),
       signOut: jest.fn(),

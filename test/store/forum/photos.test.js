@@ -38,12 +38,14 @@ test.each([[[300000]], [[300001, 200000]], [[9e6, 5e6, TWO_MB]]])(
     encodeTo(sizes);
     await attach();
     expect(await phone.files.folderSize('personal')).toBe(sizes.at(-1));
+    expect(phone.photos.clearOriginals).toHaveBeenCalledTimes(1);
   },
 );
 
 test('a photo still over 2 MB is refused and leaves no file', async () => {
   encodeTo([9e6, 5e6, TWO_MB + 1]);
   await expect(attach()).rejects.toThrow('over 2 MB');
+  expect(phone.photos.clearOriginals).toHaveBeenCalledTimes(1);
   expect(await phone.disk.keys()).toEqual([]);
 });
 
