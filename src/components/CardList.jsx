@@ -6,9 +6,13 @@ import IconButton from './IconButton.jsx';
 
 const ADD_SIZE = 60;
 
-/** A virtualised list of records with ids. `add` is { label, onPress } for the round add button. */
-export default function CardList({ add, ...props }) {
-  const bottom = useSafeAreaInsets().bottom + space.lg;
+/**
+ * A virtualised list of records with ids. `add` is { label, onPress } for the round add button,
+ * and `bar` stays in place below the list.
+ */
+export default function CardList({ add, bar, ...props }) {
+  const insets = useSafeAreaInsets();
+  const bottom = (bar ? 0 : insets.bottom) + space.lg;
   return (
     <View style={styles.frame}>
       <FlatList
@@ -24,6 +28,7 @@ export default function CardList({ add, ...props }) {
         ]}
         {...props}
       />
+      {bar && <View style={[styles.bar, { paddingBottom: insets.bottom + space.sm }]}>{bar}</View>}
       {add && (
         <IconButton
           icon="add"
@@ -40,5 +45,13 @@ export default function CardList({ add, ...props }) {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { flexGrow: 1, padding: space.lg, gap: space.md },
+  bar: {
+    gap: space.sm,
+    paddingTop: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
   add: { position: 'absolute', right: space.lg, boxShadow: cardSurface.boxShadow },
 });

@@ -4,7 +4,7 @@ import { space } from '../constants/layout.js';
 import AppText from './AppText.jsx';
 import InfoRow from './InfoRow.jsx';
 
-/** A form control with its bold label above, and its hint and error below. */
+/** A form control with its bold label above, and its error and hint below. */
 export default function Field({ label, icon, hint, error, children }) {
   return (
     <View style={styles.field}>
@@ -12,17 +12,17 @@ export default function Field({ label, icon, hint, error, children }) {
         {label}
       </InfoRow>
       {children}
-      {Boolean(hint) && (
-        <AppText variant="caption" color={colors.muted}>
-          {hint}
-        </AppText>
-      )}
       {Boolean(error) && (
         <View role="alert" aria-live="assertive">
           <InfoRow icon="alert-circle" color={colors.error}>
             {error}
           </InfoRow>
         </View>
+      )}
+      {Boolean(hint) && (
+        <AppText variant="caption" color={colors.muted}>
+          {hint}
+        </AppText>
       )}
     </View>
   );

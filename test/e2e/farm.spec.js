@@ -25,6 +25,7 @@ test('an empty flock offers its first animal, whose tag is then refused to anoth
   farmer,
 }) => {
   await farmer.open('sheep');
+  await expect(phone.text('Aucun animal')).toBeVisible();
   await phone.tap('Ajouter le premier animal');
   await farmer.save({ tag: 'T-01', sex: 'F' });
 
@@ -303,6 +304,7 @@ for (const [topic, typed] of [
 
     const advice = phone.page.getByTestId('cycle-advice').first();
     const line = await advice.innerText();
+    await expect(phone.button('Ajouter le premier travail')).toBeInViewport({ ratio: 1 });
     await advice.click();
     await expect(advice).toBeHidden();
     await farmer.back(4);

@@ -43,9 +43,9 @@ export default function LedgerFilter({ filter, listCategories, onChange }) {
         />
       </Row>
       {span in MONTHS_PER_STEP && (
-        <Row isSpread>
+        <Row isSpread aria-live="polite">
           {renderStep(-1, 'chevron-back', 'farm.ledger.earlier')}
-          <AppText variant="label" isCentered aria-live="polite">
+          <AppText variant="label" isCentered>
             {span === 'month' ? nameMonth(t, month) : month.slice(0, 4)}
           </AppText>
           {renderStep(1, 'chevron-forward', 'farm.ledger.later')}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button.jsx';
 import CardList from '../../components/CardList.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import Notice from '../../components/Notice.jsx';
@@ -30,12 +31,16 @@ export default function RecordList({
     onAdd?.(id);
   }
 
+  const addFirst = { icon: 'add', label: t(`farm.${table}.addFirst`), onPress: add };
+  // The parent's card and its lessons would push the button out of sight.
+  const isPinned = isEmpty && parentId !== undefined;
+
   const nothing = isEmpty ? (
     <EmptyState
       icon={CONTENT_ICONS[table]}
       title={t(`farm.${table}.emptyTitle`)}
       message={t(`farm.${table}.emptyMessage`)}
-      action={{ icon: 'add', label: t(`farm.${table}.addFirst`), onPress: add }}
+      action={!isPinned && addFirst}
     />
   ) : (
     <Notice icon="search" message={t('farm.noMatch')} />
@@ -48,6 +53,7 @@ export default function RecordList({
       ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
       ListEmptyComponent={nothing}
       add={isEmpty ? undefined : { label: t(`farm.${table}.add`), onPress: add }}
+      bar={isPinned && <Button {...addFirst} />}
       {...props}
     />
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
+import EmptyState from '../../components/EmptyState.jsx';
 import InfoRow from '../../components/InfoRow.jsx';
 import Loading from '../../components/Loading.jsx';
 import Notice from '../../components/Notice.jsx';
@@ -33,8 +34,8 @@ export default function EraseScreen() {
   if (hasFailed) {
     return (
       <Screen>
-        <Notice
-          tone="error"
+        <EmptyState
+          icon="file-tray-full-outline"
           title={t('trouble.readTitle')}
           message={t('trouble.readMessage')}
           action={{ icon: 'refresh', label: t('common.retry'), onPress: retry }}

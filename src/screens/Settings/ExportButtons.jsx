@@ -16,7 +16,7 @@ export default function ExportButtons() {
   const run = (send) => async () => {
     setNotice(null);
     try {
-      const name = await send();
+      const name = (await send())?.replace(/\.json$/, '');
       if (name) setNotice({ tone: 'success', title: t('backup.saved'), message: name });
     } catch {
       setNotice({ tone: 'error', message: t('backup.failed') });

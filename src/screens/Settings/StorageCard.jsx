@@ -24,14 +24,15 @@ export default function StorageCard() {
 
   return (
     <Card icon="pie-chart" title={t('settings.storage.title')}>
-      {Object.entries(ICONS).map(([name, icon]) => (
-        <Row key={name} shouldWrap isSpread>
-          <InfoRow icon={icon}>{t(`settings.storage.${name}`)}</InfoRow>
-          <AppText testID={`storage-${name}`} variant="label">
-            {sizes ? formatMegabytes(sizes[name]) : '…'}
-          </AppText>
-        </Row>
-      ))}
+      {!hasFailed &&
+        Object.entries(ICONS).map(([name, icon]) => (
+          <Row key={name} shouldWrap isSpread>
+            <InfoRow icon={icon}>{t(`settings.storage.${name}`)}</InfoRow>
+            <AppText testID={`storage-${name}`} variant="label">
+              {sizes ? formatMegabytes(sizes[name]) : '…'}
+            </AppText>
+          </Row>
+        ))}
       {hasFailed && (
         <Notice
           tone="error"

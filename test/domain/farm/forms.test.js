@@ -66,6 +66,22 @@ test.each([
   expect(request.record).toMatchObject(stored);
 });
 
+test.each([
+  ['sheepEvents', 'weightKg', '12,5', 12.5],
+  ['plots', 'areaHa', '0,25', 0.25],
+  ['plots', 'areaHa', '0.25', 0.25],
+  ['transactions', 'amountFcfa', '15 000', 15000],
+  ['transactions', 'amountFcfa', '15.000', 15000],
+  ['transactions', 'amountFcfa', '15000 F', 15000],
+])('%s stores %s %j as %d, and saving it again changes nothing', (table, field, typed, value) => {
+  const book = openBook(farm);
+  book.save(table, 'new', { ...VALID[table], [field]: typed });
+  const saved = book.farm;
+  expect(saved[table].new[field]).toBe(value);
+  expect(book.save(table, 'new')).toEqual({});
+  expect(book.farm).toEqual(saved);
+});
+
 test('a record can still be corrected on a phone whose clock has fallen behind', () => {
   expect(fillForm(farm, 'sheep', 'ewe', { today: '2015-01-01', tag: 'T-05' }).problems).toEqual({});
   expect(
