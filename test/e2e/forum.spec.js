@@ -90,6 +90,7 @@ test('check 8: a producer asks with a photo, an advisor answers, and an offline 
 
   await advisor.tap('Actualiser');
   await card(advisor, 'post', 'Je vends').getByRole('button', { name: 'Signaler' }).click();
+  await expect(advisor.text('masqué pour tout le monde')).toBeVisible();
   const reported = advisor.page.waitForResponse(/reportPost/);
   await tapInDialog(advisor, 'forum.report.action');
   await expect(card(advisor, 'post')).toHaveCount(2);
@@ -128,6 +129,7 @@ test('retry: lost answers and quick reconnections leave one reply and one topic'
   expect(saved.join()).toMatch(/^(createPost,){2,}createTopic(,createTopic)+$/);
   expect(await neighbour.titles({ query: word })).toEqual([`Unique ${word}`, `Semis ${word}`]);
   expect((await neighbour.read(id)).topic.replyCount).toBe(1);
+  await search(phone, word);
   await card(phone, 'topic', `Semis ${word}`).click();
   await expect(card(phone, 'post', 'Une seule fois.')).toContainText('Envoyé');
 });
@@ -159,10 +161,13 @@ test('offline after a kill, topics are readable, and the queue and a report go o
   expect(posts.map(({ body }) => body)).toEqual(['Que faire ?', 'Arnaque', 'Premier', 'Second']);
 });
 
-test('after three failures a reply is marked failed, and can be corrected', async ({ phone }) => {
+test('a reply fails after three lost answers, and its correction replaces it', async ({
+  phone,
+}) => {
   await phone.context.clock.install();
-  await openNeighboursTopic(phone);
-  const accept = await refuse(phone, 'createPost', 'INTERNAL');
+  const { neighbour, id } = await openNeighboursTopic(phone);
+  await phone.context.route(/createPost/, (route) => route.fetch().then(() => route.abort()));
+  const readBodies = async () => (await neighbour.read(id)).posts.map(({ body }) => body);
   const attempts = watchRequests(phone, /createPost/);
   await reply(phone, 'Avec une fote');
   await expect(async () => {
@@ -170,12 +175,17 @@ test('after three failures a reply is marked failed, and can be corrected', asyn
     await expect(card(phone, 'unsent')).toContainText('Non envoyé', { timeout: 300 });
   }).toPass({ intervals: [0] });
   expect(attempts).toHaveLength(3);
+  await expect.poll(readBodies).toEqual(['Que faire ?', 'Avec une fote']);
 
-  await accept();
+  await phone.context.route(/createPost/, (route) => route.continue());
   await phone.tap('Modifier');
   await phone.page.getByRole('dialog').getByRole('textbox').fill('Sans faute');
+  await tapInDialog(phone, 'common.cancel');
+  await expect(phone.text('Quitter sans enregistrer')).toBeVisible();
+  await tapInDialog(phone, 'common.cancel');
   await tapInDialog(phone, 'forum.send');
-  await expect(card(phone, 'post')).toHaveText([/Que faire/, /Envoyé.*Sans faute/]);
+  await expect(card(phone, 'post')).toHaveText([/Que faire/, /Envoyé.*Modifié.*Sans faute/]);
+  expect(await readBodies()).toEqual(['Que faire ?', 'Sans faute']);
 });
 
 test('a topic outlasts a kill while the camera is open, and a refused one can be corrected', async ({
@@ -195,7 +205,10 @@ test('a topic outlasts a kill while the camera is open, and a refused one can be
   const accept = await refuse(phone, 'createTopic', 'INVALID_ARGUMENT');
   await phone.button('Envoyer').dblclick();
   await expect(card(phone, 'unsent')).toHaveText([/Non envoyé/]);
+  await expect(phone.button('Renvoyer')).toHaveCount(0);
   await accept();
+  // The topic must show once sent, whatever the list was narrowed to.
+  await search(phone, uniqueWord());
   await phone.tap('Modifier');
   await field(phone, 'forum.compose.titleLabel').fill(`Corrigé ${word}`);
   await phone.tap('Envoyer');

@@ -12,14 +12,15 @@ const TROUBLES = {
   'forum/no-photo': 'photo',
 };
 
-const LASTING_TROUBLES = ['gone', 'refused', 'photo'];
+/** Whether the post itself is at fault, so that sending it unchanged would fail again. */
+export const isEditNeeded = (trouble) => trouble === 'refused' || trouble === 'photo';
 
 /** Firebase reports no signal, a captive portal and a server fault alike, as `connection`. */
 export const troubleOf = (error) => TROUBLES[error.code] ?? 'connection';
 
 export function afterFailure(item, trouble) {
   const failures = item.failures + 1;
-  const isFinal = failures >= MAX_FAILURES || LASTING_TROUBLES.includes(trouble);
+  const isFinal = failures >= MAX_FAILURES || trouble === 'gone' || isEditNeeded(trouble);
   return { ...item, failures, trouble, syncState: isFinal ? 'failed' : 'queued' };
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText.jsx';
@@ -9,9 +9,8 @@ import InfoRow from '../../components/InfoRow.jsx';
 import Notice from '../../components/Notice.jsx';
 import Screen from '../../components/Screen.jsx';
 import { colors } from '../../constants/colors.js';
-import { useIsOnline } from '../../hooks/useDeviceState.js';
-import { useLoad } from '../../hooks/useLoad.js';
-import { refreshMember, signOut } from '../../store/forum/accountThunks.js';
+import { useForumMember } from '../../hooks/useForumMember.js';
+import { signOut } from '../../store/forum/accountThunks.js';
 import { selectForum } from '../../store/forum/forumSlice.js';
 import { describeRole } from './forumLabels.js';
 import SignInForm from './SignInForm.jsx';
@@ -19,12 +18,9 @@ import SignInForm from './SignInForm.jsx';
 export default function ForumAccountScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { member, outbox } = useSelector(selectForum);
+  const member = useForumMember();
+  const { outbox } = useSelector(selectForum);
   const [isLeaving, setIsLeaving] = useState(false);
-  const shouldRefresh = useIsOnline() && member !== null;
-  useLoad(
-    useCallback(async () => shouldRefresh && dispatch(refreshMember()), [dispatch, shouldRefresh]),
-  );
 
   if (!member) return <SignInForm />;
   const leave = { icon: 'log-out-outline', label: t('forum.account.signOut') };

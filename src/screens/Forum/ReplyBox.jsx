@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, TextInput } from 'react-native';
 import { replySchema } from '../../../backend/shared/forumSchemas.js';
 import DiscardDialog from '../../components/DiscardDialog.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import Notice from '../../components/Notice.jsx';
 import Row from '../../components/Row.jsx';
 import { colors } from '../../constants/colors.js';
-import { inputSurface, space, target } from '../../constants/layout.js';
+import { inputSurface, target } from '../../constants/layout.js';
 import { typeScale } from '../../constants/typography.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useForumForm } from './useForumForm.js';
 
 export default function ReplyBox({ onSend }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const form = useForumForm(replySchema, { body: '' }, async ({ body }, { resetForm }) => {
     await onSend(body);
     resetForm();
@@ -24,7 +22,7 @@ export default function ReplyBox({ onSend }) {
   const problem = error || (form.failure && t('common.saveFailed'));
 
   return (
-    <View style={[styles.box, { paddingBottom: insets.bottom + space.sm }]}>
+    <>
       {Boolean(problem) && <Notice tone="error" message={problem} />}
       <Row>
         <TextInput
@@ -43,19 +41,11 @@ export default function ReplyBox({ onSend }) {
         />
       </Row>
       <DiscardDialog {...guard.dialog} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    gap: space.sm,
-    paddingTop: space.sm,
-    paddingHorizontal: space.lg,
-    backgroundColor: colors.card,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-  },
   input: {
     ...inputSurface,
     ...typeScale.body,

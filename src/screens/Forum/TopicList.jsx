@@ -10,14 +10,24 @@ import TopicCard from './TopicCard.jsx';
 import TopicFilters from './TopicFilters.jsx';
 import UnsentList from './UnsentList.jsx';
 
+const NO_FILTERS = { category: null, filter: 'all' };
+
 export default function TopicList({ navigation }) {
   const { t } = useTranslation();
   const { draft, outbox } = useSelector(selectForum);
   const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState({ category: null, filter: 'all' });
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [clearings, setClearings] = useState(0);
   const { topics, ...paging } = useTopicList({ ...filters, query });
 
-  const compose = (replacedId) => navigation.navigate('ForumCompose', { replacedId });
+  function compose(replacedId) {
+    // A search or a filter would hide the topic as soon as it was sent.
+    setQuery('');
+    setFilters(NO_FILTERS);
+    setClearings(clearings + 1);
+    navigation.navigate('ForumCompose', { replacedId });
+  }
+
   const add = { label: t('forum.compose.title'), onPress: () => compose(null) };
   const isEmpty = !topics.length && !paging.isLoading && !paging.trouble && !paging.cursor;
   const isNarrowed = Boolean(query || filters.category) || filters.filter !== 'all';
@@ -30,6 +40,7 @@ export default function TopicList({ navigation }) {
       header={
         <>
           <TopicFilters
+            key={clearings}
             filters={filters}
             onFilter={setFilters}
             onSearch={setQuery}

@@ -7,6 +7,7 @@ import Card from '../../components/Card.jsx';
 import InfoRow from '../../components/InfoRow.jsx';
 import Notice from '../../components/Notice.jsx';
 import Row from '../../components/Row.jsx';
+import { isEditNeeded } from '../../domain/forum/sending.js';
 import { useIsOnline } from '../../hooks/useDeviceState.js';
 import { selectMember } from '../../store/forum/forumSlice.js';
 import Byline from './Byline.jsx';
@@ -17,6 +18,7 @@ export default function UnsentCard({ item, shouldShowTitle, onResend, onEdit, on
   const member = useSelector(selectMember);
   const isOnline = useIsOnline();
   const isFailed = item.syncState === 'failed';
+  const canResend = !isEditNeeded(item.trouble);
   return (
     <Card
       testID="forum-unsent"
@@ -38,10 +40,10 @@ export default function UnsentCard({ item, shouldShowTitle, onResend, onEdit, on
       {isFailed && (
         <>
           <Notice tone="error" message={t(`forum.trouble.${item.trouble}`)} />
-          <Button icon="send" label={t('forum.sync.resend')} onPress={onResend} />
+          {canResend && <Button icon="send" label={t('forum.sync.resend')} onPress={onResend} />}
           <Row shouldWrap>
             <Button
-              variant="secondary"
+              variant={canResend ? 'secondary' : 'primary'}
               icon="pencil"
               label={t('common.edit')}
               style={styles.button}

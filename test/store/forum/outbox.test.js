@@ -32,6 +32,7 @@ test('posts written offline outlast a kill, and go out in order with no forum sc
   await reply('trois');
   await wait(HOUR);
   expect(phone.forum.createPost).not.toHaveBeenCalled();
+  expect(phone.state().outbox.map(({ failures }) => failures)).toEqual([0, 0, 0]);
 
   await phone.restart(LAUNCH_SLICES);
   await phone.setOnline(true);
