@@ -1,6 +1,7 @@
 import './useEmulators.js';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { members } from '../../../backend/config/database.js';
 import { setRole } from '../../../backend/models/members.js';
 import * as functions from '../../../backend/routes/forumRoutes.js';
 import { EMULATOR_ENV, PROJECT_ID } from '../../../dev/forum/emulatorSettings.js';
@@ -41,6 +42,11 @@ export async function newMember({ name = 'Membre test', role } = {}) {
     read: (topicId, cursor) => call('getTopic', { topicId, cursor }),
     titles: async (search) => (await call('listTopics', search)).topics.map(({ title }) => title),
   };
+}
+
+export async function grantAdvisor(code) {
+  const { docs } = await members.where('code', '==', code).get();
+  await setRole(docs[0].id, 'advisor');
 }
 
 export const times = (count, make) =>

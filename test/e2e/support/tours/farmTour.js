@@ -16,7 +16,12 @@ async function tourCrops(phone, farmer, visit) {
   await farmer.card('Bas-fond').click();
   await visit('farm-plot-empty');
   await farmer.begin('cycles');
-  await farmer.fill({ crop: 'rice' });
+  await farmer.fill({ crop: 'other' });
+  await farmer.submit({ crop: 'Fonio', areaHa: '3' });
+  await farmer.field('areaHa').getByRole('alert').waitFor();
+  await visit('farm-cycle-errors');
+  await farmer.field('crop').getByRole('radio').first().click();
+  await farmer.fill({ areaHa: '2' });
   await visit('farm-cycle-form');
   await farmer.save({ status: 'planned', sowingDate: inDays(3), expectedHarvestDate: inDays(120) });
   await visit('farm-plot');
@@ -34,6 +39,8 @@ async function tourCrops(phone, farmer, visit) {
     costFcfa: '15000',
   });
   await visit('farm-cycle');
+  await farmer.add('activities', { type: 'harvest', quantity: '7 250,5' });
+  await visit('farm-cycle-harvested');
   await phone.back();
   await phone.tap(phone.t('common.delete'));
   await visit('farm-plot-delete');
@@ -87,6 +94,8 @@ async function tourFinances(phone, farmer, visit) {
   await farmer.filter('farm.ledger.period', 'farm.ledger.spans.month');
   await visit('farm-no-match');
   await farmer.begin('transactions');
+  await farmer.fill({ kind: 'expense' });
+  await visit('farm-transaction-form');
   await phone.setFaults({ isStorageFull: true });
   await farmer.submit({ kind: 'income', amountFcfa: '100 000 000', category: 'crop_sale' });
   await phone.text(phone.t('common.saveFailed')).waitFor();

@@ -64,6 +64,17 @@ export async function tourDamage(phone, visit) {
   await farmer.loseRow('farm/sheep');
   await phone.button(phone.t('home.farm')).waitFor();
   await phone.setFaults({ failedReads: 99 });
+  await farmer.openSetting('Erase');
+  await phone.text(phone.t('trouble.readMessage')).waitFor();
+  await visit('settings-erase-read-failed');
+  await phone.back();
+  await phone.text(phone.t('settings.storage.failed')).scrollIntoViewIfNeeded();
+  await visit('settings-storage-failed');
+  await phone.page.getByTestId('settings-Backup').click();
+  await phone.tap(phone.t('backup.save'));
+  await phone.text(phone.t('backup.failed')).scrollIntoViewIfNeeded();
+  await visit('settings-backup-failed');
+  await farmer.back(2);
   await phone.tap(phone.t('home.farm'));
   await phone.button(phone.t('common.retry')).waitFor();
   await visit('read-failed');
