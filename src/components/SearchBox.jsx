@@ -1,36 +1,43 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../constants/colors.js';
 import { inputSurface, target } from '../constants/layout.js';
 import { typeScale } from '../constants/typography.js';
+import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import Row from './Row.jsx';
 
-export default function SearchBox({ label, ...props }) {
+/** The label lies under the input, where it can wrap: large text would cut a placeholder short. */
+export default function SearchBox({ label, value, ...props }) {
   return (
     <Row style={styles.box}>
       <Icon name="search" color={colors.muted} />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.muted}
-        enterKeyHint="search"
-        autoCorrect={false}
-        maxLength={100}
-        style={styles.input}
-        {...props}
-      />
+      <View style={styles.words}>
+        <View aria-hidden style={value !== '' && styles.unseen}>
+          <AppText color={colors.muted}>{label}</AppText>
+        </View>
+        <TextInput
+          role="searchbox"
+          aria-label={label}
+          enterKeyHint="search"
+          autoCorrect={false}
+          maxLength={100}
+          style={[StyleSheet.absoluteFill, styles.input]}
+          value={value}
+          {...props}
+        />
+      </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   box: { ...inputSurface, paddingVertical: 0 },
+  words: { flex: 1, justifyContent: 'center', minHeight: target.normal },
+  unseen: { opacity: 0 },
   input: {
     ...typeScale.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: target.normal,
+    width: '100%',
+    paddingHorizontal: 0,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -193,7 +193,12 @@ test('a topic outlasts a kill while the camera is open, and a refused one can be
 }) => {
   const word = uniqueWord();
   await enter(phone);
-  await writeTopic(phone, { title: `Brouillon ${word}`, body: 'Un long texte.' });
+  await writeTopic(phone, { title: `Brouillon ${word}`, body: '' });
+  // What an open keyboard leaves of the screen.
+  await phone.page.setViewportSize({ width: 360, height: 360 });
+  await phone.tap('Envoyer');
+  await expect(phone.page.getByRole('alert')).toBeInViewport();
+  await field(phone, 'forum.compose.bodyLabel').fill('Un long texte.');
   const camera = phone.page.waitForEvent('filechooser');
   await phone.tap('Prendre une photo');
   await camera;
@@ -222,6 +227,8 @@ test('long topics and lists come a page at a time, and filters narrow the list',
   const { word, neighbour } = await openNeighboursTopic(phone, async (author, topicId) => {
     for (let at = 1; at <= 34; at += 1) await author.reply(topicId, { body: `Avis ${at}.` });
   });
+  await phone.tap('Envoyer');
+  await expect(field(phone, 'forum.topic.reply')).toBeFocused();
   await reply(phone, 'Mon avis.');
   await expect(card(phone, 'post', 'Mon avis.')).toBeInViewport();
   await expect(card(phone, 'post', 'Avis 34.')).toHaveCount(0);

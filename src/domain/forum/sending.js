@@ -12,15 +12,17 @@ const TROUBLES = {
   'forum/no-photo': 'photo',
 };
 
-/** Whether the post itself is at fault, so that sending it unchanged would fail again. */
 export const isEditNeeded = (trouble) => trouble === 'refused' || trouble === 'photo';
+
+/** Whether sending the post again, unchanged, would fail again. */
+export const isLasting = (trouble) => trouble === 'gone' || isEditNeeded(trouble);
 
 /** Firebase reports no signal, a captive portal and a server fault alike, as `connection`. */
 export const troubleOf = (error) => TROUBLES[error.code] ?? 'connection';
 
 export function afterFailure(item, trouble) {
   const failures = item.failures + 1;
-  const isFinal = failures >= MAX_FAILURES || trouble === 'gone' || isEditNeeded(trouble);
+  const isFinal = failures >= MAX_FAILURES || isLasting(trouble);
   return { ...item, failures, trouble, syncState: isFinal ? 'failed' : 'queued' };
 }
 

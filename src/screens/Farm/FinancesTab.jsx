@@ -17,7 +17,6 @@ export default function FinancesTab() {
       onAdd={ledger.follow}
       // The summary fills most of the first screen.
       initialNumToRender={2}
-      maxToRenderPerBatch={4}
     >
       {!ledger.isEmpty && (
         <>

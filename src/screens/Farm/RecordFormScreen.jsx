@@ -1,11 +1,10 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../components/Button.jsx';
 import DiscardDialog from '../../components/DiscardDialog.jsx';
 import FailureDialog from '../../components/FailureDialog.jsx';
 import Screen from '../../components/Screen.jsx';
-import { space } from '../../constants/layout.js';
+import { useFieldScroll } from '../../hooks/useFieldScroll.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import DeleteButton from './DeleteButton.jsx';
 import RecordField from './RecordField.jsx';
@@ -17,27 +16,15 @@ const DELETED_HERE = ['activities', 'sheepEvents', 'transactions'];
 export default function RecordFormScreen({ route }) {
   const { table, id } = route.params;
   const { t } = useTranslation();
-  const page = useRef();
-  const frames = useRef({});
-
-  const form = useRecordForm(route.params, (name) =>
-    frames.current[name].measureLayout(page.current.getInnerViewRef(), (x, y) =>
-      page.current?.scrollTo({ y: y - space.lg }),
-    ),
-  );
+  const { pageRef, frameRef, showField } = useFieldScroll();
+  const form = useRecordForm(route.params, showField);
 
   const footer = <Button icon="checkmark" label={t('common.save')} onPress={form.submit} />;
 
   return (
-    <Screen ref={page} footer={footer}>
+    <Screen ref={pageRef} footer={footer}>
       {form.fields.map((field) => (
-        <View
-          key={field.name}
-          testID={`field-${field.name}`}
-          ref={(frame) => {
-            frames.current[field.name] = frame;
-          }}
-        >
+        <View key={field.name} testID={`field-${field.name}`} ref={frameRef(field.name)}>
           <RecordField
             table={table}
             field={field}

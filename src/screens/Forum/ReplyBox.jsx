@@ -1,9 +1,10 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { replySchema } from '../../../backend/shared/forumSchemas.js';
 import DiscardDialog from '../../components/DiscardDialog.jsx';
+import FailureDialog from '../../components/FailureDialog.jsx';
 import IconButton from '../../components/IconButton.jsx';
-import Notice from '../../components/Notice.jsx';
 import Row from '../../components/Row.jsx';
 import { colors } from '../../constants/colors.js';
 import { inputSurface, target } from '../../constants/layout.js';
@@ -18,14 +19,23 @@ export default function ReplyBox({ onSend }) {
     resetForm();
   });
   const { error, ...input } = form.textProps('body');
-  const guard = useLeaveGuard(input.value.trim() !== '');
+  const isBlank = input.value.trim() === '';
+  const guard = useLeaveGuard(!isBlank);
   const problem = error || (form.failure && t('common.saveFailed'));
+  const [isExplaining, setIsExplaining] = useState(false);
+  const box = useRef(null);
+
+  async function send() {
+    if (isBlank) return box.current.focus();
+    await form.submit();
+    setIsExplaining(true);
+  }
 
   return (
     <>
-      {Boolean(problem) && <Notice tone="error" message={problem} />}
       <Row>
         <TextInput
+          ref={box}
           multiline
           aria-label={t('forum.topic.reply')}
           placeholder={t('forum.topic.reply')}
@@ -33,13 +43,15 @@ export default function ReplyBox({ onSend }) {
           style={styles.input}
           {...input}
         />
-        <IconButton
-          icon="send"
-          label={t('forum.send')}
-          ground={colors.lime}
-          onPress={form.submit}
-        />
+        <IconButton icon="send" label={t('forum.send')} ground={colors.lime} onPress={send} />
       </Row>
+      {isExplaining && Boolean(problem) && (
+        <FailureDialog
+          title={t('forum.sync.failed')}
+          cause={problem}
+          onClose={() => setIsExplaining(false)}
+        />
+      )}
       <DiscardDialog {...guard.dialog} />
     </>
   );

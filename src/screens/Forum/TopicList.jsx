@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState.jsx';
@@ -18,10 +18,12 @@ export default function TopicList({ navigation }) {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [clearings, setClearings] = useState(0);
+  const list = useRef(null);
   const { topics, ...paging } = useTopicList({ ...filters, query });
 
   function compose(replacedId) {
-    // A search or a filter would hide the topic as soon as it was sent.
+    // The topic will appear at the top of the whole list.
+    list.current.scrollToOffset({ offset: 0, animated: false });
     setQuery('');
     setFilters(NO_FILTERS);
     setClearings(clearings + 1);
@@ -34,6 +36,7 @@ export default function TopicList({ navigation }) {
 
   return (
     <PagedList
+      ref={list}
       paging={paging}
       data={topics}
       add={!isEmpty && add}
@@ -57,7 +60,7 @@ export default function TopicList({ navigation }) {
               }}
             />
           )}
-          <UnsentList items={outbox} shouldShowTitles />
+          <UnsentList items={outbox} shouldShowTitles onEditTopic={compose} />
         </>
       }
       renderItem={({ item }) => (

@@ -7,7 +7,7 @@ import Card from '../../components/Card.jsx';
 import InfoRow from '../../components/InfoRow.jsx';
 import Notice from '../../components/Notice.jsx';
 import Row from '../../components/Row.jsx';
-import { isEditNeeded } from '../../domain/forum/sending.js';
+import { isEditNeeded, isLasting } from '../../domain/forum/sending.js';
 import { useIsOnline } from '../../hooks/useDeviceState.js';
 import { selectMember } from '../../store/forum/forumSlice.js';
 import Byline from './Byline.jsx';
@@ -18,7 +18,7 @@ export default function UnsentCard({ item, shouldShowTitle, onResend, onEdit, on
   const member = useSelector(selectMember);
   const isOnline = useIsOnline();
   const isFailed = item.syncState === 'failed';
-  const canResend = !isEditNeeded(item.trouble);
+  const canResend = !isLasting(item.trouble);
   return (
     <Card
       testID="forum-unsent"
@@ -43,7 +43,7 @@ export default function UnsentCard({ item, shouldShowTitle, onResend, onEdit, on
           {canResend && <Button icon="send" label={t('forum.sync.resend')} onPress={onResend} />}
           <Row shouldWrap>
             <Button
-              variant={canResend ? 'secondary' : 'primary'}
+              variant={isEditNeeded(item.trouble) ? 'primary' : 'secondary'}
               icon="pencil"
               label={t('common.edit')}
               style={styles.button}

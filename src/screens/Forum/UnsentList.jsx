@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -8,17 +7,13 @@ import ReplyEditor from './ReplyEditor.jsx';
 import UnsentCard from './UnsentCard.jsx';
 
 /** Posts of the outbox. Their dialogs live here, so that they outlast a save that is undone. */
-export default function UnsentList({ items, shouldShowTitles }) {
+export default function UnsentList({ items, shouldShowTitles, onEditTopic }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const [edited, setEdited] = useState(null);
   const [discardedId, setDiscardedId] = useState(null);
 
-  const edit = (item) =>
-    item.topicId
-      ? setEdited(item)
-      : navigation.navigate('ForumCompose', { replacedId: item.clientId });
+  const edit = (item) => (item.topicId ? setEdited(item) : onEditTopic(item.clientId));
 
   return (
     <>

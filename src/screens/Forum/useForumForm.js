@@ -29,6 +29,7 @@ export function useForumForm(schema, initialValues, save) {
     failure: formik.status,
     set: formik.setFieldValue,
     errorOf,
+    isInvalid: (name) => !schema.fields[name].isValidSync(formik.values[name]),
     textProps: (name) => ({
       value: formik.values[name],
       error: errorOf(name),

@@ -67,12 +67,19 @@ async function tourTopic(phone, { tap, see, word }) {
 
   await phone.setOffline(true);
   await phone.page.getByTestId('forum-show-photo').click();
+  await see('photo-failed', 'forum.photo.unreachable');
+  await field(phone, 'forum.topic.reply').fill('Oui. '.repeat(801));
   await tap('forum.send');
-  await see('topic-errors', 'forum.photo.unreachable');
+  await see('reply-too-long', phone.page.getByRole('dialog'));
+  await tapInDialog(phone, 'common.close');
   await reply(phone, 'Merci pour le conseil.');
   await see('queued', 'forum.sync.waiting');
-  const accept = await refuse(phone, 'createPost', 'NOT_FOUND');
-  await phone.setOffline(false);
+  const accept = await refuse(phone, 'createPost', 'INTERNAL');
+  // Each return of the connection brings the next attempt forward.
+  await expect(async () => {
+    for (const isOffline of [true, false]) await phone.setOffline(isOffline);
+    await expect(phone.button(phone.t('forum.sync.resend'))).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0, 0, 500, 1000, 3000] });
   await see('failed', phone.button(phone.t('common.delete')));
   await accept();
   await phone.page.getByTestId('forum-show-photo').click();
