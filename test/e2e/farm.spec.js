@@ -236,8 +236,14 @@ test('a plan starts on its day, a harvest ends it, and deleting the plot says wh
   farmer,
 }) => {
   await farmer.open();
-  await farmer.plant({ crop: 'rice', status: 'planned', sowingDate: '2027-04-20' });
-  await expect(phone.text('Prévu')).toBeVisible();
+  await farmer.plant({
+    crop: 'rice',
+    status: 'planned',
+    sowingDate: '2027-04-20',
+    expectedHarvestDate: '2027-08-20',
+  });
+  await expect(phone.text(/^Prévu$/)).toBeVisible();
+  await expect(phone.text('Récolte prévue : 20/08/2027')).toBeVisible();
   await farmer.add('activities', {
     type: 'sowing',
     isPlanned: 'planned',
@@ -258,6 +264,7 @@ test('a plan starts on its day, a harvest ends it, and deleting the plot says wh
   await farmer.card('Riz').click();
   await farmer.add('activities', { type: 'harvest', quantity: '1 200', costFcfa: '4000' });
   await expect(phone.text('Récolté')).toBeVisible();
+  await expect(phone.text('Récolte prévue')).toHaveCount(0);
   await expect(phone.text('Récolte : 1 200 kg')).toBeVisible();
 
   await phone.back();

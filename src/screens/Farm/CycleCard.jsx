@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.jsx';
 import InfoRow from '../../components/InfoRow.jsx';
 import { colors } from '../../constants/colors.js';
-import { cycleOn } from '../../domain/farm/crops.js';
+import { cycleOn, isUnderWay } from '../../domain/farm/crops.js';
 import { formatDay } from '../../utils/dates.js';
 import { formatQuantity } from '../../utils/formatNumbers.js';
 import { cropWord, word } from './words.js';
@@ -14,7 +14,7 @@ export default function CycleCard({ cycle, today, children, ...props }) {
   return (
     <Card testID="farm-cycle" icon={icon} title={label} pill={word(t, status)} {...props}>
       <InfoRow icon="calendar">{t('farm.cycles.sowing', { day: formatDay(sowingDate) })}</InfoRow>
-      {expectedHarvestDate && (
+      {expectedHarvestDate && isUnderWay(cycle) && (
         <InfoRow icon="time">
           {t('farm.cycles.expected', { day: formatDay(expectedHarvestDate) })}
         </InfoRow>

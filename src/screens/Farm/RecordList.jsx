@@ -7,6 +7,7 @@ import EmptyState from '../../components/EmptyState.jsx';
 import Notice from '../../components/Notice.jsx';
 import { CONTENT_ICONS } from '../../constants/contentIcons.js';
 import { space } from '../../constants/layout.js';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { showForm } from './formRoutes.js';
 
 /**
@@ -25,6 +26,7 @@ export default function RecordList({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
 
   function add() {
     const id = showForm(navigation, { table, parentId });
@@ -32,8 +34,8 @@ export default function RecordList({
   }
 
   const addFirst = { icon: 'add', label: t(`farm.${table}.addFirst`), onPress: add };
-  // The parent's card and its lessons would push the button out of sight.
-  const isPinned = isEmpty && parentId !== undefined;
+  // Large text, or the parent's card and its lessons, would push the button out of sight.
+  const isPinned = isEmpty && (isTextLarge || parentId !== undefined);
 
   const nothing = isEmpty ? (
     <EmptyState

@@ -46,15 +46,15 @@ export default function SettingsScreen({ navigation }) {
           value={language}
           onChange={chooseLanguage}
         />
-        {isDraft && (
-          <Notice
-            tone="warning"
-            icon="pencil"
-            title={t('common.draft')}
-            message={t('settings.draft')}
-          />
-        )}
       </Card>
+      {isDraft && (
+        <Notice
+          tone="warning"
+          icon="pencil"
+          title={t('common.draft')}
+          message={t('settings.draft')}
+        />
+      )}
       {renderRow('PackList', 'arrow-down-circle', updates)}
       {renderRow('Backup', 'save')}
       {renderRow('Learners', 'people')}

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
 import InfoRow from '../../components/InfoRow.jsx';
@@ -28,7 +29,7 @@ export default function StorageCard() {
         Object.entries(ICONS).map(([name, icon]) => (
           <Row key={name} shouldWrap isSpread>
             <InfoRow icon={icon}>{t(`settings.storage.${name}`)}</InfoRow>
-            <AppText testID={`storage-${name}`} variant="label">
+            <AppText testID={`storage-${name}`} variant="label" style={styles.size}>
               {sizes ? formatMegabytes(sizes[name]) : '…'}
             </AppText>
           </Row>
@@ -43,3 +44,5 @@ export default function StorageCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ size: { marginLeft: 'auto' } });
