@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.jsx';
 import CardList from '../../components/CardList.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
+import { useIsTextLarge } from '../../components/largeText.js';
 import Notice from '../../components/Notice.jsx';
 import { CONTENT_ICONS } from '../../constants/contentIcons.js';
 import { space } from '../../constants/layout.js';
-import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { showForm } from './formRoutes.js';
 
 /**
