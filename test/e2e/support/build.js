@@ -13,6 +13,6 @@ export function exportApp(project, outDir, flags, env) {
 
 /** Builds what browser tests and benchmarks run: the dev entry's web export, and the packs. */
 export async function buildForBrowser() {
-  exportApp('dev', WEB_DIR, ['--platform', 'web']);
+  exportApp('dev', WEB_DIR, ['--platform', 'web', '--source-maps']);
   await buildPacks({ contentDir: path.resolve('content'), outDir: PACKS_DIR, warn: () => {} });
 }
