@@ -1556,7 +1556,7 @@ settings.rows.About.title:
   status: draft
 settings.rows.About.hint:
   fr: Vie privée, sources et version.
-  text: Ameŋunyatakaka, dzɔtsoƒewo kple tata.
+  text: Ame ŋu nyatakaka, dzɔtsoƒewo kple tata.
   status: draft
 settings.storage.title:
   fr: Place utilisée
@@ -1808,7 +1808,7 @@ about.purpose:
   status: draft
 about.privacy.title:
   fr: Vie privée
-  text: Ameŋunyatakaka
+  text: Ame ŋu nyatakaka
   status: draft
 about.privacy.text:
   fr: Votre ferme, vos leçons suivies et vos jeux restent sur ce téléphone. Seuls votre nom de forum, vos messages et leurs photos sont envoyés, par une connexion chiffrée. Pour changer de téléphone, faites une sauvegarde.
@@ -1820,7 +1820,7 @@ about.content.title:
   status: draft
 about.content.text:
   fr: Une machine a rédigé les leçons et les traductions. Aucun agronome et aucune personne de langue éwé ou kabyè ne les a encore vérifiées. En cas de doute, demandez à votre conseiller agricole.
-  text: Mɔ̃e ŋlɔ nufiafiawo kple gbegɔmeɖeɖeawo. Agronome alo ame aɖeke si doa Eʋegbe alo Kabyègbe la medzro wo me haɖe o. Ne mèka ɖe edzi o la, bia wò aɖaŋuɖola.
+  text: Mɔ̃e ŋlɔ nufiafiawo kple gbe gɔmeɖeɖeawo. Agronome alo ame aɖeke si doa Eʋegbe alo Kabyègbe la medzro wo me haɖe o. Ne mèka ɖe edzi o la, bia wò aɖaŋuɖola.
   status: draft
 about.voice.title:
   fr: Voix
@@ -2408,7 +2408,7 @@ forum.category.all:
   status: draft
 forum.category.crops:
   fr: Cultures
-  text: Agblemenukuwo
+  text: Agble me nukuwo
   status: draft
 forum.category.livestock:
   fr: Élevage

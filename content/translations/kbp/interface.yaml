@@ -1904,7 +1904,7 @@ games.finish:
   status: draft
 games.stars:
   fr: "Étoiles : {{stars}} sur {{total}}"
-  text: "Tɩɩnzɩ : {{stars}} / {{total}}"
+  text: "Tɩɩnzɩ : {{stars}}/{{total}}"
   status: draft
 games.turnNotSaved:
   fr: Ce tour n’est pas joué
@@ -1964,7 +1964,7 @@ games.slots.damaged:
   status: draft
 games.season.number:
   fr: Saison {{number}} sur {{total}}
-  text: Haɖaʋ alɩwaatʋ {{number}} / {{total}}
+  text: Haɖaʋ alɩwaatʋ {{number}}/{{total}}
   status: draft
 games.season.chooseCrop:
   fr: Que semez-vous ?
@@ -2256,7 +2256,7 @@ games.accounting.level:
   status: draft
 games.accounting.passedCount:
   fr: "Niveaux réussis : {{passed}} sur {{total}}"
-  text: "Niveau waa mba ŋwaba yɔ : {{passed}} / {{total}}"
+  text: "Niveau waa mba ŋwaba yɔ : {{passed}}/{{total}}"
   status: draft
 games.accounting.passMark:
   fr: Il faut {{percent}} de bonnes réponses pour réussir.
@@ -2276,7 +2276,7 @@ games.accounting.bestPercent:
   status: draft
 games.accounting.question:
   fr: Question {{number}} sur {{total}}
-  text: Tɔm pɔsɩtʋ {{number}} / {{total}}
+  text: Tɔm pɔsɩtʋ {{number}}/{{total}}
   status: draft
 games.accounting.sortPrompt:
   fr: Où va cette ligne ?
@@ -2368,7 +2368,7 @@ games.accounting.rightAnswers:
   status: draft
 games.accounting.rightCount:
   fr: "Bonnes réponses : {{right}} sur {{total}}"
-  text: "Cosuu kɩbam : {{right}} / {{total}}"
+  text: "Cosuu kɩbam : {{right}}/{{total}}"
   status: draft
 games.accounting.leave:
   fr: Changer de niveau
@@ -2764,7 +2764,7 @@ library.browse:
   status: draft
 library.page:
   fr: Page {{page}} sur {{total}}
-  text: Takayɩhayʋʋ {{page}} / {{total}}
+  text: Takayɩhayʋʋ {{page}}/{{total}}
   status: draft
 library.previousPage:
   fr: Page d’avant
