@@ -3,8 +3,8 @@ import { tones } from '../constants/colors.js';
 import { radius, space } from '../constants/layout.js';
 import AppText from './AppText.jsx';
 import Button from './Button.jsx';
+import FlankedWords from './FlankedWords.jsx';
 import Icon from './Icon.jsx';
-import Row from './Row.jsx';
 
 /** A message within a screen. `action` is a Button's props. */
 export default function Notice({
@@ -20,17 +20,14 @@ export default function Notice({
       {...(tone === 'error' && { role: 'alert', 'aria-live': 'assertive' })}
       style={[styles.notice, { backgroundColor: ground }]}
     >
-      <Row>
-        <Icon name={icon} color={ink} />
-        <View style={styles.words}>
-          {title && (
-            <AppText variant="label" color={ink}>
-              {title}
-            </AppText>
-          )}
-          {message && <AppText color={ink}>{message}</AppText>}
-        </View>
-      </Row>
+      <FlankedWords before={<Icon name={icon} color={ink} />}>
+        {title && (
+          <AppText variant="label" color={ink}>
+            {title}
+          </AppText>
+        )}
+        {message && <AppText color={ink}>{message}</AppText>}
+      </FlankedWords>
       {action && <Button variant="secondary" {...action} />}
     </View>
   );
@@ -38,5 +35,4 @@ export default function Notice({
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, gap: space.sm, borderRadius: radius.card },
-  words: { flex: 1 },
 });

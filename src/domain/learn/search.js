@@ -41,17 +41,16 @@ const readQuery = (query) =>
     .filter((spellings) => spellings.length > 0)
     .slice(0, MAX_QUERY_WORDS);
 
-const countFound = (key, words) =>
-  words.filter((spellings) => spellings.some((spelling) => key.includes(spelling))).length;
+const isIn = (key) => (spellings) => spellings.some((spelling) => key.includes(spelling));
+
+const countFound = (key, words) => words.filter(isIn(key)).length;
 
 /** The cards that hold every word, best first, each with the sentence that fits best. Null for no words. */
 export function searchLessons(index, query) {
   const words = readQuery(query);
   if (words.length === 0) return null;
   return index
-    .filter(({ key }) =>
-      words.every((spellings) => spellings.some((spelling) => key.includes(spelling))),
-    )
+    .filter(({ key }) => words.every(isIn(key)))
     .map(({ result, titleKey, sentences }) => {
       const counts = sentences.map(({ key }) => countFound(key, words));
       const best = Math.max(...counts);

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
+import FlankedWords from '../../components/FlankedWords.jsx';
 import Icon from '../../components/Icon.jsx';
 import Pill from '../../components/Pill.jsx';
 import Row from '../../components/Row.jsx';
@@ -25,17 +26,16 @@ export default function CropCard({
   );
   return (
     <Card testID={`crop-${crop.id}`} style={styles.card} {...props}>
-      <Row style={styles.heading}>
-        <CropIcon name={crop.icon} />
-        <View style={styles.words}>
-          <AppText variant="heading">{crop.name}</AppText>
-          <AppText>{t('games.season.perKilo', { price: formatFrancs(pricePerKg) })}</AppText>
-          <AppText variant="caption" color={colors.muted}>
-            {t('games.season.perHectare', { cost: formatFrancs(costPerHa(crop)) })}
-          </AppText>
-        </View>
-        <Icon name="chevron-forward" color={colors.muted} />
-      </Row>
+      <FlankedWords
+        before={<CropIcon name={crop.icon} />}
+        after={<Icon name="chevron-forward" color={colors.muted} />}
+      >
+        <AppText variant="heading">{crop.name}</AppText>
+        <AppText>{t('games.season.perKilo', { price: formatFrancs(pricePerKg) })}</AppText>
+        <AppText variant="caption" color={colors.muted}>
+          {t('games.season.perHectare', { cost: formatFrancs(costPerHa(crop)) })}
+        </AppText>
+      </FlankedWords>
       <AppText variant="caption">{crop.hint}</AppText>
       {shown.length > 0 && (
         <Row shouldWrap>
@@ -48,8 +48,4 @@ export default function CropCard({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingVertical: space.md },
-  heading: { gap: space.md },
-  words: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: space.xs, paddingVertical: space.md } });

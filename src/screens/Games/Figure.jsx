@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import InfoRow from '../../components/InfoRow.jsx';
+import { useIsTextLarge } from '../../components/largeText.js';
 import { tones } from '../../constants/colors.js';
 import { radius, space } from '../../constants/layout.js';
 
@@ -15,15 +16,15 @@ export default function Figure({
   children,
   ...props
 }) {
+  const isTextLarge = useIsTextLarge();
   const { ground, ink } = tones[tone];
   return (
     <View style={[styles.figure, { backgroundColor: ground }, style]} {...props}>
       <InfoRow icon={icon} variant="label" color={ink}>
         {label}
       </InfoRow>
-      {/* With large text the unit takes the next line, so that no digit is cut. */}
-      <AppText variant={variant} color={ink} isCentered>
-        {value.replace('\u00a0', ' ')}
+      <AppText variant={isTextLarge ? 'title' : variant} color={ink} isCentered>
+        {value}
       </AppText>
       {children}
     </View>

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
+import { useIsTextLarge } from '../../components/largeText.js';
 import Row from '../../components/Row.jsx';
 import { space } from '../../constants/layout.js';
-import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import BestScore from './BestScore.jsx';
 import ScenarioPicture from './ScenarioPicture.jsx';
 
@@ -16,7 +16,7 @@ export default function GameCard({ game, scenario, onPress }) {
     <Card
       testID={`game-${game}`}
       aria-label={title}
-      icon={!isTextLarge && ICONS[game]}
+      icon={ICONS[game]}
       title={title}
       onPress={onPress}
     >

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import InfoRow from '../../components/InfoRow.jsx';
+import { useIsTextLarge } from '../../components/largeText.js';
 import Row from '../../components/Row.jsx';
 import { colors } from '../../constants/colors.js';
 import { space } from '../../constants/layout.js';
-import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 
 /** A line of a sum. A total is bold, under a rule. */
 export default function LedgerRow({ icon, label, value, color = colors.text, isTotal, ...props }) {

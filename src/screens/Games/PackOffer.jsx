@@ -20,7 +20,7 @@ export default function PackOffer({ download }) {
             title={t('games.offerTitle')}
             message={t('games.offerMessage')}
           />
-          <Card testID={`pack-${pack.id}`} icon="game-controller" title={pack.title}>
+          <Card testID={`pack-${pack.id}`} icon="game-controller" title={t('home.games')}>
             <FrenchLabel />
             <PackDownload {...download} />
           </Card>

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.jsx';
+import { useIsTextLarge } from '../../components/largeText.js';
 import Notice from '../../components/Notice.jsx';
 import Row from '../../components/Row.jsx';
 import Screen from '../../components/Screen.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import { cardSurface, space } from '../../constants/layout.js';
 import { FIRST_AID_ID } from '../../domain/learn/courses.js';
-import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { readLesson } from '../../store/lessons/lessonThunks.js';
 import LessonLabels from './LessonLabels.jsx';
 import LessonLoader from './LessonLoader.jsx';

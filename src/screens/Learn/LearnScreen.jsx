@@ -31,7 +31,7 @@ export default function LearnScreen({ navigation }) {
 
   const header = (
     <View style={styles.header}>
-      <Row>
+      <Row shouldWrap>
         <Button
           isLarge
           variant="secondary"
@@ -82,4 +82,4 @@ export default function LearnScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.md }, search: { flex: 1 } });
+const styles = StyleSheet.create({ header: { gap: space.md }, search: { flexGrow: 1 } });

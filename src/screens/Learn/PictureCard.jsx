@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../components/largeText.js';
 import Touchable from '../../components/Touchable.jsx';
 import { cardSurface, space } from '../../constants/layout.js';
-import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import LessonPicture from './LessonPicture.jsx';
 
 /** A card that a non-reader knows by its picture. */

@@ -17,7 +17,7 @@ export default function PackCard({ id, language, isPartlyHeld }) {
     <Card
       testID={`pack-${id}`}
       icon={TOPIC_ICONS[pack.topic] ?? 'game-controller'}
-      title={pack.title}
+      title={pack.kind === 'game' ? t('home.games') : pack.title}
       pill={isOtherLanguage && { icon: 'language', label: LANGUAGE_NAMES[pack.language] }}
     >
       <LanguageLabels

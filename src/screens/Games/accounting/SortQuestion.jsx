@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.jsx';
 import Card from '../../../components/Card.jsx';
 import InfoRow from '../../../components/InfoRow.jsx';
+import { useIsTextLarge } from '../../../components/largeText.js';
 import { listKinds } from '../../../domain/games/statement.js';
 import { formatFrancs } from '../../../utils/formatNumbers.js';
 import Figure from '../Figure.jsx';
@@ -11,13 +12,19 @@ import Feedback from './Feedback.jsx';
 
 export default function SortQuestion({ exercise, question, answer, onAnswer }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const figure = answer
     ? { icon: KIND_ICONS[question.kind], label: t(`games.accounting.isKind.${question.kind}`) }
     : { icon: 'help-circle', label: t('games.accounting.sortPrompt') };
   return (
     <>
       <Card>
-        <AppText testID="transaction" role="heading" variant="title" isCentered>
+        <AppText
+          testID="transaction"
+          role="heading"
+          variant={isTextLarge ? 'heading' : 'title'}
+          isCentered
+        >
           {question.label}
         </AppText>
         <Figure value={formatFrancs(question.amount)} {...figure} />

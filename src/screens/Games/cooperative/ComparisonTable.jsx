@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText.jsx';
 import Card from '../../../components/Card.jsx';
+import { useIsTextLarge } from '../../../components/largeText.js';
 import Row from '../../../components/Row.jsx';
 import { colors, tones } from '../../../constants/colors.js';
 import { space } from '../../../constants/layout.js';
 import { netOf, OUTGOING_LINES } from '../../../domain/games/cooperative.js';
-import { useIsTextLarge } from '../../../hooks/useIsTextLarge.js';
 import { formatFrancs, formatNumber } from '../../../utils/formatNumbers.js';
 import { describeTrend } from '../figures.js';
 
@@ -41,7 +41,9 @@ export default function ComparisonTable({ alone, member }) {
         shouldWrap
         style={styles.row}
       >
-        <AppText variant={variant}>{label}</AppText>
+        <AppText variant={variant} style={!isTextLarge && styles.label}>
+          {label}
+        </AppText>
         <Row style={pair}>
           <AppText variant={variant} style={styles.cell}>
             {formatNumber(first)}
@@ -75,6 +77,7 @@ export default function ComparisonTable({ alone, member }) {
 
 const styles = StyleSheet.create({
   row: { rowGap: 0, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
+  label: { flex: 1 },
   pair: { width: '62%', gap: space.xs, marginLeft: 'auto' },
   widePair: { width: '100%' },
   cell: { flex: 1, textAlign: 'right', borderRadius: space.xs },

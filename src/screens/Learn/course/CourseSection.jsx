@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ContentTitle from '../../../components/ContentTitle.jsx';
+import FlankedWords from '../../../components/FlankedWords.jsx';
 import Icon from '../../../components/Icon.jsx';
 import IconDisc from '../../../components/IconDisc.jsx';
 import LanguageLabels from '../../../components/LanguageLabels.jsx';
@@ -29,9 +30,14 @@ export default memo(function CourseSection({ course }) {
         onPress={() => navigation.navigate('CoursePath', { topic })}
         style={styles.heading}
       >
-        <IconDisc name={TOPIC_ICONS[topic]} ground={colors.forestLight} color={colors.lime} />
-        <ContentTitle of={course} variant="title" style={styles.title} />
-        <Icon name="chevron-forward" color={colors.muted} />
+        <FlankedWords
+          before={
+            <IconDisc name={TOPIC_ICONS[topic]} ground={colors.forestLight} color={colors.lime} />
+          }
+          after={<Icon name="chevron-forward" color={colors.muted} />}
+        >
+          <ContentTitle of={course} variant="title" />
+        </FlankedWords>
       </Touchable>
       <LanguageLabels isDraft={course.isDraft} />
       {course.language !== language && (
@@ -41,7 +47,7 @@ export default memo(function CourseSection({ course }) {
           action={{
             icon: 'arrow-down-circle',
             label: t('packs.download'),
-            isLarge: true,
+            style: styles.download,
             onPress: () => navigation.navigate('PackList'),
           }}
         />
@@ -63,7 +69,7 @@ export default memo(function CourseSection({ course }) {
 });
 
 const styles = StyleSheet.create({
+  download: { minHeight: target.large },
   section: { gap: space.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: target.large },
-  title: { flex: 1 },
+  heading: { justifyContent: 'center', minHeight: target.large },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText.jsx';
 import ContentTitle from '../../../components/ContentTitle.jsx';
 import Icon from '../../../components/Icon.jsx';
@@ -20,7 +20,7 @@ export default function CardText({ card, player }) {
   const { t } = useTranslation();
   const { lesson, sentences, position } = player;
   const current = sentences[position];
-  const { scroller, track } = useFollowScroll(current.id);
+  const { scroller, track } = useFollowScroll(player.hasFailed ? 'repair' : current.id);
   const isFirstCard = card === lesson.cards[0];
   const isLastCard = card === lesson.cards.at(-1);
   const heading = KIND_ICONS[card.kind] ? t(`learn.cardKind.${card.kind}`) : lesson.title;
@@ -29,7 +29,11 @@ export default function CardText({ card, player }) {
 
   return (
     <ScrollView style={styles.scroll} contentContainerStyle={styles.content} {...scroller}>
-      {player.hasFailed && <CourseRepair isVoice lessonId={lesson.id} />}
+      {player.hasFailed && (
+        <View {...track('repair')}>
+          <CourseRepair isVoice lessonId={lesson.id} />
+        </View>
+      )}
       <Row>
         <Icon name={KIND_ICONS[card.kind] ?? 'book'} size={18} color={colors.forestLight} />
         <ContentTitle of={isFirstCard ? lesson : { title: heading }} color={colors.forestLight} />

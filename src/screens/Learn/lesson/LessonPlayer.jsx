@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useIsTextLarge } from '../../../components/largeText.js';
 import { colors } from '../../../constants/colors.js';
 import { radius, space } from '../../../constants/layout.js';
-import { useIsTextLarge } from '../../../hooks/useIsTextLarge.js';
 import { useLessonPlayer } from '../../../hooks/useLessonPlayer.js';
 import { finishListening } from '../../../store/progress/progressThunks.js';
 import LessonPicture from '../LessonPicture.jsx';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import FlankedWords from '../../../components/FlankedWords.jsx';
 import Icon from '../../../components/Icon.jsx';
 import Touchable from '../../../components/Touchable.jsx';
 import { colors } from '../../../constants/colors.js';
@@ -31,6 +32,10 @@ export default function OptionButton({
 }) {
   const { t } = useTranslation();
   const mark = MARKS[place];
+  const state = VERDICTS[verdict] ?? {
+    name: isChosen ? 'radio-button-on' : 'radio-button-off',
+    color: isChosen ? mark.color : colors.outline,
+  };
   const name = option.picture?.alt ?? option.text;
   return (
     <Touchable
@@ -46,21 +51,19 @@ export default function OptionButton({
       ]}
       {...props}
     >
-      <Icon size={32} {...mark} />
-      <View testID={isSpoken ? 'spoken-option' : undefined} style={styles.body}>
-        {option.picture ? (
-          <LessonPicture picture={option.picture} maxWidth={168} />
-        ) : (
-          <LineText line={option} isTranslated={isTranslated} />
-        )}
-      </View>
-      <Icon
-        size={28}
-        {...(VERDICTS[verdict] ?? {
-          name: isChosen ? 'radio-button-on' : 'radio-button-off',
-          color: isChosen ? mark.color : colors.outline,
-        })}
-      />
+      <FlankedWords
+        shouldStayBeside={Boolean(option.picture)}
+        before={<Icon size={32} {...mark} />}
+        after={<Icon size={28} {...state} />}
+      >
+        <View testID={isSpoken ? 'spoken-option' : undefined}>
+          {option.picture ? (
+            <LessonPicture picture={option.picture} maxWidth={168} />
+          ) : (
+            <LineText line={option} isTranslated={isTranslated} />
+          )}
+        </View>
+      </FlankedWords>
     </Touchable>
   );
 }
@@ -68,16 +71,13 @@ export default function OptionButton({
 const styles = StyleSheet.create({
   option: {
     ...cardSurface,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    justifyContent: 'center',
     minHeight: 68,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderWidth: 3,
     borderColor: 'transparent',
   },
-  body: { flex: 1 },
   spoken: { backgroundColor: colors.limePale, boxShadow: `0 0 0 3px ${colors.limeDark}` },
   right: { borderColor: colors.success, backgroundColor: colors.successPale },
   wrong: { borderColor: colors.error, backgroundColor: colors.errorPale },

@@ -72,6 +72,8 @@ export default function QuestionView({ lesson, question, seed, number, total, on
       <Button isLarge style={styles.fill} {...action} />
     </Row>
   );
+  // After the first question the labels give way to the options.
+  const labels = <LessonLabels lesson={lesson} voice={lesson.quizVoice} />;
 
   return (
     <Screen footer={footer} isDense {...scroller}>
@@ -82,7 +84,7 @@ export default function QuestionView({ lesson, question, seed, number, total, on
         <AppText variant="tag">{`${number} / ${total}`}</AppText>
       </Row>
       {voice.hasFailed && <CourseRepair isVoice lessonId={lesson.id} />}
-      <LessonLabels lesson={lesson} voice={lesson.quizVoice} />
+      {number === 1 && labels}
       <View
         style={[styles.prompt, voice.lineId === prompt.id && styles.spoken]}
         testID="prompt"
@@ -114,6 +116,7 @@ export default function QuestionView({ lesson, question, seed, number, total, on
           {...track(explanation.id)}
         />
       )}
+      {number > 1 && labels}
     </Screen>
   );
 }
