@@ -19,6 +19,15 @@ function stallAfter(packServer, count) {
   packServer.intercept = (request, response, next) => packServer.requests.length <= count && next();
 }
 
+/** Runs in the page. */
+const measureFile = (name) =>
+  new Promise((resolve) => {
+    indexedDB.open('nuku-files').onsuccess = ({ target }) => {
+      const request = target.result.transaction('rows').objectStore('rows').get(name);
+      request.onsuccess = () => resolve(request.result?.size);
+    };
+  });
+
 test('with no connection, first launch says so and goes on to Home', async ({ phone }) => {
   await phone.setOffline(true);
   await phone.open();
@@ -75,7 +84,9 @@ test('a double tap presses one button, and cancelling asks first', async ({
 });
 
 test('ten cuts cost at most 2% more bytes', async ({ phone, packServer }) => {
-  const cuts = createCuts(10);
+  const cuts = createCuts(10, (name, bytes) =>
+    expect.poll(() => phone.page.evaluate(measureFile, `packs/${name}.part`)).toBe(bytes),
+  );
   packServer.intercept = cuts.handle;
   await phone.start({ packs: [GARDEN] });
   expect(cuts.left).toBe(0);

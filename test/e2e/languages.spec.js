@@ -7,18 +7,16 @@ import {
   openModule,
   readLessons,
   shown,
+  switchLanguage,
   turnToQuiz,
 } from './support/learning.js';
 
 async function switchTo(phone, language) {
   await phone.open();
-  await phone.tap(phone.t('home.settings'));
-  await phone.page.getByRole('radio', { name: LANGUAGE_NAMES[language] }).click();
-  phone.language = language;
-  await phone.back();
+  await switchLanguage(phone, language);
 }
 
-test('check 1: in airplane mode a rice lesson shows in Ewé, labelled, over its French and its French voice', async ({
+test('in airplane mode a rice lesson shows in Ewé, labelled, over its French and its French voice', async ({
   phone,
 }) => {
   const [lesson] = readLessons('rice-ee');

@@ -34,9 +34,7 @@ test('tapping a sentence plays from there, and the card turns by itself', async 
   await expect(phone.text(lesson.cards[1].sentences[0].text)).toBeVisible();
 });
 
-test('check 7: 6 of 10 is not passed, 7 of 10 is, and a worse retake changes nothing', async ({
-  phone,
-}) => {
+test('6 of 10 is not passed, 7 of 10 is, and a worse retake changes nothing', async ({ phone }) => {
   const lesson = await startQuiz(phone);
   const step = () => shown(phone, `lesson-${lesson.id}`);
   await answer(phone, lesson.quiz, 6);
@@ -161,7 +159,7 @@ test('a damaged lesson, then its damaged voice, are repaired where they stand', 
   await expectVoice(phone);
 });
 
-test('check 9: a pack that does not fit shows the space needed and never starts', async ({
+test('a pack that does not fit shows the space needed and never starts', async ({
   phone,
   packServer,
 }) => {

@@ -1,6 +1,7 @@
 import { damageFiles } from './support/damageFiles.js';
 import { expect, test } from './support/fixtures.js';
 import {
+  ageWebView,
   cardButton,
   cardOf,
   drawnPage,
@@ -210,11 +211,7 @@ for (const [id, extension, expectOpen] of [
 }
 
 test('a WebView too old for the viewer offers another app', async ({ phone }) => {
-  // In the page itself, since an init script can reach a sandboxed frame after its own scripts.
-  await phone.context.route(/viewer.*\.html/, async (route) => {
-    const page = await (await route.fetch()).text();
-    await route.fulfill({ body: `<script>delete window.DecompressionStream;</script>${page}` });
-  });
+  await ageWebView(phone);
   await phone.context.addInitScript(() => {
     window.open = async (uri) => (window.shared = (await (await fetch(uri)).text()).slice(0, 5));
   });

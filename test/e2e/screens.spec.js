@@ -24,6 +24,8 @@ const TOURS = {
   Library: [tourLibrary],
   'My Farm and Settings': [tourFarm, tourSettings, tourRescue, tourDamage],
 };
+// What users type may hold a word that no line can.
+const AREAS_WITH_TYPED_TEXT = ['Forum', 'My Farm and Settings'];
 const LANGUAGES = ['fr', 'ee', 'kbp'];
 const DISPLAYS = [
   ...(IS_FULL_TOUR ? LANGUAGES : ['fr']).map((language) => ({
@@ -35,6 +37,7 @@ const DISPLAYS = [
 ];
 
 for (const [area, tours] of Object.entries(TOURS)) {
+  const rules = { shouldKeepWordsWhole: !AREAS_WITH_TYPED_TEXT.includes(area) };
   for (const { language, width, fontScale } of DISPLAYS) {
     test(`${area} holds in ${language} at ${width} dp with ${100 * fontScale}% text`, async ({
       newPhone,
@@ -54,7 +57,7 @@ for (const [area, tours] of Object.entries(TOURS)) {
         // Some controls take their size a frame after they appear.
         await expect
           .configure({ soft: true })
-          .poll(() => findDisplayFaults(phone.page), { message: name, timeout: 3000 })
+          .poll(() => findDisplayFaults(phone.page, rules), { message: name, timeout: 3000 })
           .toEqual([]);
         if (fontScale === 1) expect.soft(await findAccessFaults(phone.page), name).toEqual([]);
         const shot = `${language}-${width}/${name}`;

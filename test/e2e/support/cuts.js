@@ -1,9 +1,14 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { PACKS_DIR } from './folders.js';
 
-/** A handler that drops the connection half-way through `count` tracks, and counts every file byte. */
-export function createCuts(count) {
+/**
+ * A handler that drops the connection half-way through `count` tracks, and counts every file byte.
+ * It first awaits `whenReceived(fileName, byteCount)`, because a browser throws away what it has not
+ * yet handed to the page when a connection breaks.
+ */
+export function createCuts(count, whenReceived = () => setTimeout(700)) {
   const cuts = {
     left: count,
     sentBytes: 0,
@@ -21,8 +26,7 @@ export function createCuts(count) {
       response
         .writeHead(200, { 'Content-Length': bytes.length, 'Access-Control-Allow-Origin': '*' })
         .write(half);
-      // A browser throws away what it has not yet handed to the page when a connection breaks.
-      setTimeout(() => response.destroy(), 700);
+      whenReceived(path.basename(request.path), half.length).finally(() => response.destroy());
     },
   };
   return cuts;

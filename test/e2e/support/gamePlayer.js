@@ -56,7 +56,10 @@ export function createPlayer(phone) {
     },
 
     async playFarmToEnd(onPage) {
-      while (!(await find('score').isVisible())) await player.playFarmSeason(onPage);
+      do {
+        await player.playFarmSeason(onPage);
+        await expect(find('score').or(openCrops().first())).toBeVisible();
+      } while (!(await find('score').isVisible()));
     },
 
     async playMemberSeason(choiceId, onPage) {

@@ -13,12 +13,15 @@ export function scaleText(scale) {
 }
 
 /** Runs in the page: what is cut off, too small to tap or left untranslated on the screen in front. */
-function listDisplayFaults() {
+function listDisplayFaults({ shouldKeepWordsWhole }) {
   const faults = [];
   const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
   const isShown = (element) =>
     element.checkVisibility() && !element.closest('[aria-hidden=true], select, noscript');
 
+  const unbroken = shouldKeepWordsWhole
+    ? /\d+(?:[\u202f,]\d+)*|[\p{L}\p{M}]+/gu
+    : /\d+(?:[\u202f,]\d+)+/g;
   const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   for (let node = texts.nextNode(); node; node = texts.nextNode()) {
     if (!isShown(node.parentElement)) continue;
@@ -32,11 +35,11 @@ function listDisplayFaults() {
     ).getBoundingClientRect();
     if (left < box.left - 1 || right > Math.min(box.right + 8, innerWidth + 1))
       faults.push(`cut off: ${node.data}`);
-    for (const figure of node.data.matchAll(/\d+(?:[\u202f,]\d+)+/g)) {
-      range.setStart(node, figure.index);
-      range.setEnd(node, figure.index + figure[0].length);
+    for (const word of node.data.matchAll(unbroken)) {
+      range.setStart(node, word.index);
+      range.setEnd(node, word.index + word[0].length);
       if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
-        faults.push(`broken figure: ${figure[0]}`);
+        faults.push(`broken: ${word[0]}`);
     }
   }
 
@@ -52,7 +55,7 @@ function listDisplayFaults() {
   return faults;
 }
 
-export const findDisplayFaults = (page) => page.evaluate(listDisplayFaults);
+export const findDisplayFaults = (page, rules = {}) => page.evaluate(listDisplayFaults, rules);
 
 export async function findAccessFaults(page) {
   const { violations } = await new AxeBuilder({ page })

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from '@playwright/test';
+import { LANGUAGE_NAMES } from '../../../src/constants/languages.js';
 import { PACKS_DIR } from './folders.js';
 
 export const readPackFile = (name, directory = PACKS_DIR) =>
@@ -16,6 +17,14 @@ export function readLessons(packId, directory) {
 }
 
 export const shown = (phone, testId) => phone.page.getByTestId(testId).filter({ visible: true });
+
+/** From Home and back. */
+export async function switchLanguage(phone, language) {
+  await phone.tap(phone.t('home.settings'));
+  await phone.page.getByRole('radio', { name: LANGUAGE_NAMES[language] }).click();
+  phone.language = language;
+  await phone.back();
+}
 
 export async function openModule(phone, moduleId) {
   await phone.tap(phone.t('home.learn'));

@@ -17,3 +17,10 @@ export const expectVideoPast = (phone, seconds) =>
   expect
     .poll(() => phone.page.locator('video').evaluate((video) => video.currentTime))
     .toBeGreaterThan(seconds);
+
+// In the page itself, since an init script can reach a sandboxed frame after its own scripts.
+export const ageWebView = (phone) =>
+  phone.context.route(/viewer.*\.html/, async (route) => {
+    const page = await (await route.fetch()).text();
+    await route.fulfill({ body: `<script>delete window.DecompressionStream;</script>${page}` });
+  });

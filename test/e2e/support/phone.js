@@ -28,6 +28,29 @@ function watchAudio() {
     elements.map((ref) => ref.deref()).filter((audio) => audio && !audio.paused);
 }
 
+/** Runs in the page. A writing transaction starts only once those before it have ended. */
+async function listStoredKeys() {
+  if (!(await indexedDB.databases()).some(({ name }) => name === 'nuku-storage')) return '';
+  const resultOf = (request) =>
+    new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const database = await resultOf(indexedDB.open('nuku-storage'));
+  const keys = await resultOf(
+    database.transaction('rows', 'readwrite').objectStore('rows').getAllKeys(),
+  );
+  database.close();
+  return keys.join();
+}
+
+/** No one kills an app within a blink of their last tap, while it is still being stored. */
+async function waitForStorage(page) {
+  for (let last, stillCount = 0; stillCount < 4;) {
+    await page.waitForTimeout(40);
+    const keys = await page.evaluate(listStoredKeys);
+    stillCount = keys === last ? stillCount + 1 : 0;
+    last = keys;
+  }
+}
+
 /**
  * One phone with Nuku installed, in a browser context. The app's own files are handed to the page
  * from outside, so it can be killed and reopened in airplane mode, as an installed app can.
@@ -53,8 +76,7 @@ export async function createPhone(context, { appUrl, packsUrl }) {
 
     /** Launches the app, killing it first if it is running. `faults` are those of dev/controls.js. */
     async open(faults = {}) {
-      // No one kills an app within a blink of their last tap, while it is still being stored.
-      if (phone.page) await new Promise((resolve) => setTimeout(resolve, 250));
+      if (phone.page && !phone.page.isClosed()) await waitForStorage(phone.page);
       await phone.page?.close();
       phone.page = await context.newPage();
       phone.page.on('pageerror', (error) => {

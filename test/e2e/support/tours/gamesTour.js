@@ -3,9 +3,18 @@ import { SCENARIOS } from '../../../support/gameScenarios.js';
 import { damageFiles } from '../damageFiles.js';
 import { createPlayer } from '../gamePlayer.js';
 
+/** Starts the same game at every run, so that the same words and figures are inspected. */
+const begin = (button) =>
+  button.evaluate((element) => {
+    const { random } = Math;
+    Math.random = () => 0.5;
+    element.click();
+    Math.random = random;
+  });
+
 async function tourSimulation(phone, player, visit) {
   await visit('slots-empty');
-  await player.tap('start-1');
+  await begin(player.find('start-1'));
   await player.tap('crop-maize');
   await player.tap('inputs-full');
   await phone.page.getByRole('radiogroup').first().getByRole('radio').last().click();
@@ -25,18 +34,18 @@ async function tourSimulation(phone, player, visit) {
   await visit('slots');
   await player.tap('restart-1');
   await visit('overwrite');
-  await player.tap('overwrite');
+  await begin(player.find('overwrite'));
   await player.playFarmToEnd(visit);
 }
 
 async function tourCooperative(phone, player, visit) {
-  await player.tap('start-1');
+  await begin(player.find('start-1'));
   for (const { choices } of SCENARIOS.cooperative.seasons)
     await player.playMemberSeason(choices[0].id, visit);
 }
 
 async function tourAccounting(phone, player, visit) {
-  await player.tap('start-1');
+  await begin(player.find('start-1'));
   await player.tap('level-1');
   await player.tap('leave');
   await visit('leave');

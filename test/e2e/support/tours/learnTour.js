@@ -4,7 +4,14 @@ import { openBook } from '../../../support/farmBook.js';
 import { sampleBackup } from '../../../support/sampleBackup.js';
 import { damageFiles } from '../damageFiles.js';
 import { farmerOn } from '../farmer.js';
-import { answer, confirmAnswer, openLesson, readLessons, shown } from '../learning.js';
+import {
+  answer,
+  confirmAnswer,
+  openLesson,
+  readLessons,
+  shown,
+  switchLanguage,
+} from '../learning.js';
 
 async function tourLesson(phone, visit, lesson) {
   await shown(phone, `lesson-${lesson.id}`).click();
@@ -70,6 +77,20 @@ async function tourLearners(phone, visit) {
   await shown(phone, 'learner-sunny').click();
 }
 
+async function tourOtherLanguage(phone, visit) {
+  const { language } = phone;
+  await switchLanguage(phone, { fr: 'ee', ee: 'kbp', kbp: 'fr' }[language]);
+  await phone.tap(phone.t('home.learn'));
+  await expect(phone.text(phone.t('learn.otherLanguage'))).toBeVisible();
+  await visit('learn-other-language');
+  await phone.tap(phone.t('packs.download'));
+  await expect(phone.text(phone.t('packs.shared'))).toBeVisible();
+  await visit('pack-other-language');
+  await phone.back();
+  await phone.back();
+  await switchLanguage(phone, language);
+}
+
 /** Needs the rice pack of the phone's language. */
 export async function tourLearn(phone, visit) {
   const lesson = readLessons(`rice-${phone.language}`).find(({ id }) => id === 'rice-fertiliser');
@@ -95,6 +116,7 @@ export async function tourLearn(phone, visit) {
   await phone.back();
   await phone.back();
   await tourLearners(phone, visit);
+  await tourOtherLanguage(phone, visit);
 }
 
 function backUpFinishedCourse(lessons) {
@@ -138,7 +160,7 @@ export async function tourFinishedCourse(phone, visit) {
   await damageFiles(phone, lessons[0].audioPath);
   await openLesson(phone, lessons[0]);
   await phone.tap(phone.t('player.play'));
-  await expect(phone.text(phone.t('learn.voiceFailed'))).toBeVisible();
+  await expect(phone.text(phone.t('learn.voiceFailed'))).toBeInViewport();
   await visit('lesson-no-voice');
   await phone.back();
   await visit('course-path-passed');

@@ -1,6 +1,14 @@
 import { expect } from '@playwright/test';
 import { damageFiles } from '../damageFiles.js';
-import { cardButton, drawnPage, expectVideoPast, openItem, SHEET, VIDEO } from '../library.js';
+import {
+  ageWebView,
+  cardButton,
+  drawnPage,
+  expectVideoPast,
+  openItem,
+  SHEET,
+  VIDEO,
+} from '../library.js';
 
 export async function tourLibrary(phone, visit) {
   const tap = (key) => phone.tap(phone.t(key));
@@ -43,7 +51,14 @@ export async function tourLibrary(phone, visit) {
   await expect(phone.text(phone.t('packs.listOffline'))).toBeVisible();
   await visit('library-offline');
   await phone.setOffline(false);
+
   await showKept();
+  await ageWebView(phone);
+  await openItem(phone, SHEET);
+  await expect(phone.text(phone.t('library.trouble.viewerTitle'))).toBeVisible();
+  await visit('library-no-viewer');
+  await phone.back();
+
   await cardButton(phone, SHEET, 'common.delete').click();
   await visit('library-delete');
   await tap('common.delete');

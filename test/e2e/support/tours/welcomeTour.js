@@ -37,6 +37,28 @@ async function tourDownload(phone, visit) {
   await phone.tap(phone.t('common.cancel'));
 }
 
+/** Lists an update of the rice course, and the other packs in a format that is too new. */
+async function tourUpdates(phone, visit) {
+  await phone.page.route(
+    /listPacks/,
+    async (route) => {
+      const response = await route.fetch();
+      const json = await response.json();
+      const checksum = '0'.repeat(64);
+      for (const pack of json.packs) {
+        Object.assign(pack, { checksum, format: pack.topic === 'rice' ? 1 : 2 });
+        pack.manifest.name = `${checksum}.json`;
+      }
+      await route.fulfill({ response, json });
+    },
+    { times: 1 },
+  );
+  await phone.tap(phone.t('learn.getCourses'));
+  await expect(phone.text(phone.t('packs.updateAvailable'))).toBeVisible();
+  await visit('pack-updates');
+  await phone.back();
+}
+
 /** Goes through first launch, and ends on Home with the rice pack of that language. */
 export async function tourWelcome(phone, visit, language) {
   await phone.setOffline(true);
@@ -47,7 +69,13 @@ export async function tourWelcome(phone, visit, language) {
   phone.language = language;
   await expect(phone.text(phone.t('packs.listOffline'))).toBeVisible();
   await visit('pack-choice-offline');
+  let holdList;
+  const heldList = new Promise((resolve) => (holdList = resolve));
+  await phone.page.route(/listPacks/, holdList, { times: 1 });
   await phone.setOffline(false);
+  const list = await heldList;
+  await visit('pack-choice-loading');
+  await list.continue();
   await expect(cardOf(phone, `rice-${language}`)).toBeVisible();
   await visit('pack-choice');
   await phone.tap(phone.t('common.continue'));
@@ -60,5 +88,6 @@ export async function tourWelcome(phone, visit, language) {
   await phone.tap(phone.t('learn.getCourses'));
   await tourDownload(phone, visit);
   await phone.tap(phone.t('common.continue'));
+  await tourUpdates(phone, visit);
   await phone.back();
 }
