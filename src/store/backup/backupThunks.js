@@ -70,12 +70,13 @@ export const restoreBackup =
 /** The files go first: a kill half-way must not leave a copy of data that looks erased. */
 export const eraseLocalData =
   () =>
-  (dispatch, getState, { files, backupFiles }) =>
+  (dispatch, getState, { files, backupFiles, photos }) =>
     dispatch(
       betweenCopies(async () => {
         const damaged = await dispatch(openForReplacing());
         await files.removeFolder(PERSONAL_FOLDER);
         await backupFiles.clearStaged();
+        await photos.clearOriginals();
         await dispatch(saveOverDamage(localDataErased(), damaged));
         // A save resolves before the rows that it replaced are removed; the next one waits for them.
         await dispatch(retrySaving());

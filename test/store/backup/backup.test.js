@@ -24,7 +24,7 @@ async function startPhone(overrides) {
     clearStaged: jest.fn(),
     ...overrides,
   };
-  const phone = createTestPhone({ backupFiles });
+  const phone = createTestPhone({ backupFiles, photos: { clearOriginals: jest.fn() } });
   const store = await phone.launch();
   await store.dispatch(fill(100));
   return { phone, store, listFiles: () => [...phone.disk.rows.keys()] };
@@ -116,6 +116,7 @@ test('erasing while copies are being written leaves no file', async () => {
   );
   expect(listFiles()).toEqual([]);
   expect(phone.services.backupFiles.clearStaged).toHaveBeenCalled();
+  expect(phone.services.photos.clearOriginals).toHaveBeenCalled();
 });
 
 test('no copy is made with a save: one follows a pause, or leaving the app', async () => {

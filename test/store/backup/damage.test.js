@@ -28,7 +28,10 @@ const HARMS = {
 
 /** A phone with its automatic copy, relaunched after one row of the field at `path` was harmed. */
 async function harmPhone(harm, path) {
-  const phone = createTestPhone({ backupFiles: { clearStaged: jest.fn() } });
+  const phone = createTestPhone({
+    backupFiles: { clearStaged: jest.fn() },
+    photos: { clearOriginals: jest.fn() },
+  });
   const first = await phone.launch();
   await first.dispatch(restoreBackup({ slices: FIRST }));
   await first.dispatch(writeCopy());

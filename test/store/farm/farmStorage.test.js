@@ -17,7 +17,10 @@ const dataOf = (store) => ({
 const addSheep = (tag) => saveRecord(fillForm(EMPTY_FARM, 'sheep', tag, { tag, sex: 'F' }).request);
 
 function copyPhone(rows) {
-  const phone = createTestPhone({ backupFiles: { clearStaged: async () => {} } });
+  const phone = createTestPhone({
+    backupFiles: { clearStaged: jest.fn() },
+    photos: { clearOriginals: jest.fn() },
+  });
   rows.forEach((value, key) => phone.database.rows.set(key, value));
   return phone;
 }
