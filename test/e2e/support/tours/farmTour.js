@@ -1,4 +1,6 @@
+import { createSampleFarm } from '../../../../dev/sampleFarm.js';
 import { addDays, toDay } from '../../../../src/utils/dates.js';
+import { sampleBackup } from '../../../support/sampleBackup.js';
 import { farmerOn } from '../farmer.js';
 
 const inDays = (count) => addDays(toDay(new Date()), count);
@@ -107,12 +109,23 @@ async function tourFinances(phone, farmer, visit) {
   await visit('farm-large-total');
 }
 
+async function tourLargeFlock(phone, farmer, visit) {
+  await phone.back();
+  await farmer.restore(sampleBackup({ farm: createSampleFarm(400) }));
+  await farmer.open('sheep');
+  await visit('farm-flock');
+  await phone.page.getByRole('searchbox').fill('Z');
+  await phone.text(phone.t('farm.noMatch')).waitFor();
+  await visit('farm-flock-no-match');
+}
+
 /** Needs a phone with no farm records. */
 export async function tourFarm(phone, visit) {
   const farmer = farmerOn(phone);
   await farmer.open('finances');
   await visit('farm-finances-empty');
   await farmer.tab('crops').click();
-  for (const tour of [tourCrops, tourSheep, tourFinances]) await tour(phone, farmer, visit);
+  for (const tour of [tourCrops, tourSheep, tourFinances, tourLargeFlock])
+    await tour(phone, farmer, visit);
   await phone.back();
 }

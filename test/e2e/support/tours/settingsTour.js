@@ -42,7 +42,7 @@ export async function tourSettings(phone, visit) {
   await finish('settings-restored');
 }
 
-/** Needs farm records entered since launch. It relaunches the app, and the installed packs are lost. */
+/** Needs a sheep's sale entered since launch. It relaunches the app, and the installed packs are lost. */
 export async function tourRescue(phone, visit) {
   const farmer = farmerOn(phone);
   await farmer.loseDatabase();
@@ -61,9 +61,7 @@ export async function tourRescue(phone, visit) {
 /** Needs an automatic copy. It relaunches the app with a row of the farm lost, and mends it. */
 export async function tourDamage(phone, visit) {
   const farmer = farmerOn(phone);
-  await farmer.loseRow('farm/sheep');
-  await phone.button(phone.t('home.farm')).waitFor();
-  await phone.setFaults({ failedReads: 99 });
+  await farmer.loseRow('farm/sheep', { faultyKeys: '/farm/', failedReads: 999 });
   await farmer.openSetting('Erase');
   await phone.text(phone.t('trouble.readMessage')).waitFor();
   await visit('settings-erase-read-failed');
@@ -82,6 +80,10 @@ export async function tourDamage(phone, visit) {
   await phone.tap(phone.t('common.retry'));
   await phone.button(phone.t('rescue.open')).waitFor();
   await visit('damaged');
+  await phone.tap(phone.t('erase.title'));
+  await phone.text(phone.t('backup.damaged')).scrollIntoViewIfNeeded();
+  await visit('damaged-erase');
+  await phone.back();
   await phone.tap(phone.t('rescue.open'));
   await phone.tap(phone.t('rescue.restore'));
   await visit('damaged-restore');
