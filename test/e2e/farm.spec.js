@@ -425,6 +425,7 @@ test('a lost row can be erased, while a failed read only offers Retry', async ({
   await expect(phone.button('Choisir un fichier')).toBeVisible();
   await phone.back();
   await phone.tap('Tout effacer');
+  await expect(phone.text(/^Ma ferme$/)).toBeVisible();
   await expect(phone.text('Nuku ne peut pas en faire une copie')).toBeVisible();
   await phone.page.getByRole('textbox').fill('EFFACER');
   await phone.tap('Effacer pour toujours');

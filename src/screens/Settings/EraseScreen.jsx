@@ -10,6 +10,7 @@ import Screen from '../../components/Screen.jsx';
 import TextField from '../../components/TextField.jsx';
 import { colors } from '../../constants/colors.js';
 import { useBackup, useLocalContents } from '../../hooks/useBackup.js';
+import { useHasDamage } from '../../hooks/useHasDamage.js';
 import ContentsList from './ContentsList.jsx';
 import ExportButtons from './ExportButtons.jsx';
 import Finished from './Finished.jsx';
@@ -21,6 +22,7 @@ export default function EraseScreen() {
   const { t } = useTranslation();
   const { eraseLocalData } = useBackup();
   const { counts, isLoading, hasFailed, retry } = useLocalContents();
+  const isFarmDamaged = useHasDamage(['farm']);
   const [typed, setTyped] = useState('');
   const [outcome, setOutcome] = useState(null);
 
@@ -47,6 +49,11 @@ export default function EraseScreen() {
   return (
     <Screen>
       <Card icon="warning" title={t('erase.goes')}>
+        {isFarmDamaged && (
+          <InfoRow icon="sheep" color={colors.text}>
+            {t('home.farm')}
+          </InfoRow>
+        )}
         <ContentsList counts={counts} />
         <InfoRow icon="trophy" color={colors.text}>
           {t('erase.progress')}
