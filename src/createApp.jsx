@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { I18nextProvider } from 'react-i18next';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { createLaunch } from './createLaunch.js';
 import { ServicesContext } from './hooks/useServices.js';
@@ -19,10 +18,8 @@ export function createApp(services) {
       <ServicesContext value={services}>
         <Provider store={store}>
           <I18nextProvider i18n={i18n}>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <StatusBar style="light" />
-              <AppNavigator launch={launch} />
-            </SafeAreaProvider>
+            <StatusBar style="light" />
+            <AppNavigator launch={launch} />
           </I18nextProvider>
         </Provider>
       </ServicesContext>

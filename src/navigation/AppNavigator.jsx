@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import Later from '../components/Later.jsx';
 import StatusStrip from '../components/StatusStrip.jsx';
@@ -22,13 +22,14 @@ export default function AppNavigator({ launch }) {
   const { value, isLoading, hasFailed, retry } = useLoad(launch);
   const firstRoute = useSelector(selectHasFinishedWelcome) ? 'Home' : 'LanguageChoice';
 
-  if (isLoading) return <View style={styles.splash} />;
+  // The phone keeps its splash screen up until something is drawn.
+  if (isLoading) return null;
   if (hasFailed || value.isDamaged)
     return (
-      <>
+      <SafeAreaProvider>
         <StatusStrip />
         {hasFailed ? <ReadFailure onRetry={retry} /> : <LaunchDamage onRetry={retry} />}
-      </>
+      </SafeAreaProvider>
     );
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
@@ -43,10 +44,3 @@ export default function AppNavigator({ launch }) {
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  splash: {
-    flex: 1,
-    backgroundColor: colors.forest,
-  },
-});
