@@ -24,8 +24,6 @@ const TOURS = {
   Library: [tourLibrary],
   'My Farm and Settings': [tourFarm, tourSettings, tourRescue, tourDamage],
 };
-// What users type may hold a word that no line can.
-const AREAS_WITH_TYPED_TEXT = ['Forum', 'My Farm and Settings'];
 const LANGUAGES = ['fr', 'ee', 'kbp'];
 const DISPLAYS = [
   ...(IS_FULL_TOUR ? LANGUAGES : ['fr']).map((language) => ({
@@ -37,7 +35,7 @@ const DISPLAYS = [
 ];
 
 for (const [area, tours] of Object.entries(TOURS)) {
-  const rules = { shouldKeepWordsWhole: !AREAS_WITH_TYPED_TEXT.includes(area) };
+  const rules = { shouldKeepWordsWhole: true };
   for (const { language, width, fontScale } of DISPLAYS) {
     test(`${area} holds in ${language} at ${width} dp with ${100 * fontScale}% text`, async ({
       newPhone,
