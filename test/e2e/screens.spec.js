@@ -35,7 +35,6 @@ const DISPLAYS = [
 ];
 
 for (const [area, tours] of Object.entries(TOURS)) {
-  const rules = { shouldKeepWordsWhole: true };
   for (const { language, width, fontScale } of DISPLAYS) {
     test(`${area} holds in ${language} at ${width} dp with ${100 * fontScale}% text`, async ({
       newPhone,
@@ -55,7 +54,7 @@ for (const [area, tours] of Object.entries(TOURS)) {
         // Some controls take their size a frame after they appear.
         await expect
           .configure({ soft: true })
-          .poll(() => findDisplayFaults(phone.page, rules), { message: name, timeout: 3000 })
+          .poll(() => findDisplayFaults(phone.page), { message: name, timeout: 3000 })
           .toEqual([]);
         if (fontScale === 1) expect.soft(await findAccessFaults(phone.page), name).toEqual([]);
         const shot = `${language}-${width}/${name}`;

@@ -13,15 +13,13 @@ export function scaleText(scale) {
 }
 
 /** Runs in the page: what is cut off, too small to tap or left untranslated on the screen in front. */
-function listDisplayFaults({ shouldKeepWordsWhole }) {
+function listDisplayFaults() {
   const faults = [];
   const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
   const isShown = (element) =>
     element.checkVisibility() && !element.closest('[aria-hidden=true], select, noscript');
 
-  const unbroken = shouldKeepWordsWhole
-    ? /\d+(?:[\u202f,]\d+)*|[\p{L}\p{M}]+/gu
-    : /\d+(?:[\u202f,]\d+)+/g;
+  const figuresAndWords = /\d+(?:[\u202f,]\d+)*|[\p{L}\p{M}]+/gu;
   const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   for (let node = texts.nextNode(); node; node = texts.nextNode()) {
     if (!isShown(node.parentElement)) continue;
@@ -35,7 +33,7 @@ function listDisplayFaults({ shouldKeepWordsWhole }) {
     ).getBoundingClientRect();
     if (left < box.left - 1 || right > Math.min(box.right + 8, innerWidth + 1))
       faults.push(`cut off: ${node.data}`);
-    for (const word of node.data.matchAll(unbroken)) {
+    for (const word of node.data.matchAll(figuresAndWords)) {
       range.setStart(node, word.index);
       range.setEnd(node, word.index + word[0].length);
       if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
@@ -55,7 +53,7 @@ function listDisplayFaults({ shouldKeepWordsWhole }) {
   return faults;
 }
 
-export const findDisplayFaults = (page, rules = {}) => page.evaluate(listDisplayFaults, rules);
+export const findDisplayFaults = (page) => page.evaluate(listDisplayFaults);
 
 export async function findAccessFaults(page) {
   const { violations } = await new AxeBuilder({ page })

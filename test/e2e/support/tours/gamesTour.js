@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
+import { EMPTY_FARM } from '../../../../src/domain/farm/tables.js';
 import { SCENARIOS } from '../../../support/gameScenarios.js';
+import { LEARNING, sampleBackup } from '../../../support/sampleBackup.js';
 import { damageFiles } from '../damageFiles.js';
+import { farmerOn } from '../farmer.js';
 import { createPlayer } from '../gamePlayer.js';
 
 /** Starts the same game at every run, so that the same words and figures are inspected. */
@@ -100,8 +103,15 @@ export async function tourGames(phone, visit) {
   await phone.back();
 }
 
-/** Needs the games pack, and damages it. */
+/** Needs the games pack. It restores a damaged save, then damages the pack. */
 export async function tourDamagedGames(phone, visit) {
+  await farmerOn(phone).restore(sampleBackup({ farm: EMPTY_FARM, ...LEARNING }));
+  await createPlayer(phone).openSlots('simulation');
+  await expect(phone.text(phone.t('games.slots.damagedTitle'))).toBeVisible();
+  await visit('games-save-damaged');
+  await phone.back();
+  await phone.back();
+
   await damageFiles(phone, '.json');
   await phone.tap(phone.t('home.games'));
   await expect(phone.text(phone.t('games.packDamagedTitle'))).toBeVisible();

@@ -147,7 +147,15 @@ function backUpFinishedCourse(lessons) {
 /** Needs the rice pack. It replaces the phone's data with a finished course, and damages the pack. */
 export async function tourFinishedCourse(phone, visit) {
   const lessons = readLessons(`rice-${phone.language}`);
-  await farmerOn(phone).restore(backUpFinishedCourse(lessons));
+  const farmer = farmerOn(phone);
+  await farmer.restore(backUpFinishedCourse(lessons));
+  await farmer.open();
+  await farmer.card('Bas-fond').click();
+  await shown(phone, 'farm-cycle').click();
+  await expect(shown(phone, 'cycle-advice')).toBeVisible();
+  await visit('farm-cycle-advice');
+  await farmer.back(3);
+
   await phone.tap(phone.t('home.learn'));
   await expect(phone.text(phone.t('learn.timely'))).toBeVisible();
   await visit('learn-finished');
