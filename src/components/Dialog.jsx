@@ -5,8 +5,11 @@ import { colors } from '../constants/colors.js';
 import { cardSurface, space } from '../constants/layout.js';
 import AppText from './AppText.jsx';
 
-/** Drawn in the app, and scrolling, so that large text never hides its buttons. */
-export default function Dialog({ isOpen, title, message, onClose, children }) {
+/**
+ * Drawn in the app, and scrolling, so that large text never hides its buttons. With `hasField` it
+ * sits at the top, since Android may not tell a dialog's window about the keyboard.
+ */
+export default function Dialog({ isOpen, title, message, hasField, onClose, children }) {
   const insets = useSafeAreaInsets();
 
   // KeyboardAvoidingView makes no room for a keyboard that opened before it was mounted.
@@ -27,7 +30,7 @@ export default function Dialog({ isOpen, title, message, onClose, children }) {
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={styles.scrim}
+        style={[styles.scrim, hasField && styles.top]}
       >
         <ScrollView
           style={[styles.sheet, margins]}
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     backgroundColor: colors.scrim,
   },
+  top: { justifyContent: 'flex-start' },
   sheet: { ...cardSurface, flexGrow: 0, width: '100%', maxWidth: 380 },
   content: { padding: space.lg, gap: space.md },
 });

@@ -23,6 +23,7 @@ export default function DeleteDialog({ table, id, onDeleted, onClose }) {
   }));
   const [newTag, setNewTag] = useState('');
   const { request, problems } = readDeletion(farm, table, id, { newTag });
+  const isTagAsked = isTagAskedOnDeletion(farm, table, id);
 
   const losses = [
     ...Object.entries(counts).map(([name, count]) => [
@@ -38,6 +39,7 @@ export default function DeleteDialog({ table, id, onDeleted, onClose }) {
   return (
     <ConfirmDialog
       isOpen
+      hasField={isTagAsked}
       title={t(`farm.${table}.deleteTitle`)}
       message={t(losses.length ? 'farm.deletion.losses' : 'farm.deletion.final')}
       confirm={{ isDisabled: Boolean(problems.newTag) }}
@@ -50,7 +52,7 @@ export default function DeleteDialog({ table, id, onDeleted, onClose }) {
         </InfoRow>
       ))}
       {isExit(farm[table][id]) && <InfoRow icon="home">{t('farm.deletion.returns')}</InfoRow>}
-      {isTagAskedOnDeletion(farm, table, id) && (
+      {isTagAsked && (
         <TextField
           icon="pricetag"
           label={t('farm.fields.newTag')}

@@ -21,7 +21,7 @@ export default function ReplyEditor({ item: { clientId, topicId, title, body }, 
   const leave = () => (form.isDirty ? setIsAsking(true) : onClose());
 
   return (
-    <Dialog isOpen title={t('common.edit')} onClose={leave}>
+    <Dialog isOpen hasField title={t('common.edit')} onClose={leave}>
       <TextField label={t('forum.topic.reply')} multiline {...form.textProps('body')} />
       {form.failure && <Notice tone="error" message={t('common.saveFailed')} />}
       <Button icon="send" label={t('forum.send')} onPress={form.submit} />
