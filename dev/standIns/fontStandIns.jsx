@@ -11,8 +11,7 @@ export function addFontsToBrowser() {
   for (const [family, url] of Object.entries(FILES)) {
     const face = new FontFace(family, `url("${url}")`, { display: 'block' });
     document.fonts.add(face);
-    // With DevTools attached, a request made while the bundle loads has Chromium parse it again.
-    queueMicrotask(() => face.load());
+    face.load();
   }
 }
 
