@@ -57,13 +57,18 @@ export default function PackDownload({
   const isQueued = pack.transferState === 'queued';
   const start = !isQueued && !pack.isTooNew && START_BUTTONS[pack.status];
 
-  const removal = pack.transferState
-    ? { title: t('packs.cancelTitle'), message: t('packs.deleteItemMessage'), onConfirm: onCancel }
-    : {
-        title: t('packs.deleteTitle', { title: pack.title }),
-        message: t(pack.kind === 'media' ? 'packs.deleteItemMessage' : 'packs.deleteMessage'),
-        onConfirm: onDelete,
-      };
+  const describeRemoval = () =>
+    pack.transferState
+      ? {
+          title: t('packs.cancelTitle'),
+          message: t('packs.deleteItemMessage'),
+          onConfirm: onCancel,
+        }
+      : {
+          title: t('packs.deleteTitle', { title: pack.title }),
+          message: t(pack.kind === 'media' ? 'packs.deleteItemMessage' : 'packs.deleteMessage'),
+          onConfirm: onDelete,
+        };
 
   // Each button gives its place to another, which a double tap would press.
   function settle(act) {
@@ -123,7 +128,9 @@ export default function PackDownload({
             onPress: () => setIsDeleting(true),
           })}
       </Row>
-      <ConfirmDialog isOpen={isDeleting} {...removal} onClose={() => setIsDeleting(false)} />
+      {isDeleting && (
+        <ConfirmDialog isOpen {...describeRemoval()} onClose={() => setIsDeleting(false)} />
+      )}
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
@@ -6,6 +8,7 @@ import PackDownload from '../../components/PackDownload.jsx';
 import { usePackDownload } from '../../hooks/usePacks.js';
 import ItemLanguage from './ItemLanguage.jsx';
 
+const ROUTES = { pdf: 'Document', video: 'Video' };
 const ICONS = {
   pdf: { card: 'document-text', length: 'documents-outline', open: 'book' },
   video: { card: 'videocam', length: 'time-outline', open: 'play' },
@@ -17,8 +20,9 @@ function describeLength(t, { type, pageCount, duration }) {
   return t(`library.type.${type}`);
 }
 
-export default function ItemCard({ id, onOpen }) {
+export default memo(function ItemCard({ id }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const download = usePackDownload(id);
   const { pack } = download;
   if (!pack) return null;
@@ -34,10 +38,10 @@ export default function ItemCard({ id, onOpen }) {
           icon={icons.open}
           label={openLabel}
           aria-label={`${openLabel} : ${pack.title}`}
-          onPress={onOpen}
+          onPress={() => navigation.navigate(ROUTES[pack.type], { packId: id })}
         />
       )}
       <PackDownload {...download} />
     </Card>
   );
-}
+});

@@ -17,7 +17,6 @@ import { usePackList } from '../../hooks/usePacks.js';
 import { useSpokenPrompt } from '../../hooks/useSpokenPrompt.js';
 import ItemCard from './ItemCard.jsx';
 
-const ROUTES = { pdf: 'Document', video: 'Video' };
 const OWN_SHELVES = {
   other: { icon: 'albums', labelKey: 'library.otherTheme' },
   [KEPT_SHELF]: { icon: 'phone-portrait-outline', labelKey: 'library.kept' },
@@ -28,7 +27,7 @@ function describeShelf(t, id) {
   return { value: id, icon, label: t(labelKey) };
 }
 
-export default function LibraryScreen({ navigation }) {
+export default function LibraryScreen() {
   const { t } = useTranslation();
   const list = usePackList();
   const isOnline = useIsOnline();
@@ -49,9 +48,8 @@ export default function LibraryScreen({ navigation }) {
   return (
     <CardList
       data={shelf.items}
-      renderItem={({ item: { id, type } }) => (
-        <ItemCard id={id} onOpen={() => navigation.navigate(ROUTES[type], { packId: id })} />
-      )}
+      renderItem={({ item }) => <ItemCard id={item.id} />}
+      initialNumToRender={2}
       ListHeaderComponent={
         <View style={styles.header}>
           <Row isSpread>

@@ -3,6 +3,7 @@ import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import ChoiceChips from '../../components/ChoiceChips.jsx';
+import Later from '../../components/Later.jsx';
 import Notice from '../../components/Notice.jsx';
 import Screen from '../../components/Screen.jsx';
 import { colors } from '../../constants/colors.js';
@@ -58,16 +59,18 @@ export default function SettingsScreen({ navigation }) {
       {renderRow('PackList', 'arrow-down-circle', updates)}
       {renderRow('Backup', 'save')}
       {renderRow('Learners', 'people')}
-      {renderRow('ForumAccount', 'chatbubbles')}
-      <StorageCard />
-      {renderRow('About', 'information-circle')}
-      <Button
-        testID="settings-Erase"
-        variant="quiet"
-        icon="trash-outline"
-        label={t('settings.erase')}
-        onPress={() => navigation.navigate('Erase')}
-      />
+      <Later>
+        {renderRow('ForumAccount', 'chatbubbles')}
+        <StorageCard />
+        {renderRow('About', 'information-circle')}
+        <Button
+          testID="settings-Erase"
+          variant="quiet"
+          icon="trash-outline"
+          label={t('settings.erase')}
+          onPress={() => navigation.navigate('Erase')}
+        />
+      </Later>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 
 // `transfers` is the download queue, in order. A transfer's state is queued, paused (by the user),
 // interrupted (by the network: it goes on when the connection returns) or failed.
@@ -13,7 +13,9 @@ export const packsSlice = createSlice({
   },
   reducers: {
     packsListed(state, { payload }) {
-      state.listed = payload.packs;
+      // The list seldom changes, and a new array would have it stored and every card drawn again.
+      if (JSON.stringify(original(state).listed) !== JSON.stringify(payload.packs))
+        state.listed = payload.packs;
       state.filesUrl = payload.filesUrl;
     },
     transferQueued(state, { payload: { entry, shouldVerify } }) {

@@ -19,6 +19,7 @@ import {
   repairPacks,
   resumeDownloads,
 } from '../../../src/store/packs/packThunks.js';
+import { retrySaving } from '../../../src/store/persistence/persistenceThunks.js';
 import { createFakePackServer, someBytes } from '../../support/fakePackServer.js';
 import { fillForm } from '../../support/farmBook.js';
 import { createTestPhone } from '../../support/testPhone.js';
@@ -189,6 +190,18 @@ test('an update fetches only what changed, and keeps what it replaced until the 
   app.store = await app.phone.launch();
   await app.run(removeReplacedFiles());
   expect(await app.files()).toEqual(names.sort());
+});
+
+test('an unchanged pack list is not stored again', async () => {
+  const app = await setUp();
+  app.server.publish('rice', 1, [A]);
+  const listRows = async () => {
+    await app.store.dispatch(refreshPackList());
+    await app.store.dispatch(retrySaving());
+    return [...app.phone.database.rows.keys()].filter((key) => key.includes('packs/listed'));
+  };
+  const newest = (await listRows()).at(-1);
+  expect(await listRows()).toEqual([newest]);
 });
 
 test('an older version on the server is not an update', async () => {
