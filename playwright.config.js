@@ -7,7 +7,7 @@ export default defineConfig({
   outputDir: '.cache/e2e/results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(3, availableParallelism()),
+  workers: Math.min(4, availableParallelism()),
   timeout: 180000,
   expect: { timeout: 20000 },
   reporter: 'list',

@@ -35,6 +35,7 @@ test('tapping a sentence plays from there, and the card turns by itself', async 
 });
 
 test('6 of 10 is not passed, 7 of 10 is, and a worse retake changes nothing', async ({ phone }) => {
+  await phone.skipDoubleTapWaits();
   const lesson = await startQuiz(phone);
   const step = () => shown(phone, `lesson-${lesson.id}`);
   await answer(phone, lesson.quiz, 6);

@@ -81,6 +81,7 @@ test.describe('offline with the rice course', () => {
 
   test.beforeEach(async ({ phone }) => {
     [first, second] = readLessons('rice-fr');
+    await phone.skipDoubleTapWaits();
     await phone.start({ packs: ['rice-fr'] });
     await phone.setOffline(true);
   });

@@ -6,9 +6,21 @@ export const PHONE = {
   timezoneId: 'Africa/Lome',
 };
 
+const DISABLED_FEATURES = [
+  // The page is handed over by the test rather than fetched, so Chromium counts it as a public site.
+  'LocalNetworkAccessChecks',
+  // Each of these starts another renderer for every window.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
 export const LAUNCH_OPTIONS = {
   executablePath:
     process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-  // The page is handed over by the test rather than fetched, so Chromium counts it as a public site.
-  args: ['--disable-quic', '--disable-gpu', '--disable-features=LocalNetworkAccessChecks'],
+  args: ['--disable-quic', '--disable-gpu', `--disable-features=${DISABLED_FEATURES}`],
 };
