@@ -45,7 +45,11 @@ export const test = base.extend({
       phones.push(phone);
       return phone;
     });
-    for (const { context } of phones) await context.close();
+    for (const { context } of phones) {
+      // A call that the app gave up on may still be passing through a test's route.
+      await context.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+    }
     expect(phones.flatMap(({ crashes }) => crashes)).toEqual([]);
   },
 
