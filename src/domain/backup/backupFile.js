@@ -4,6 +4,7 @@ import { isObject } from '../../utils/shapes.js';
 import { countRecords } from '../farm/changes.js';
 import { findInconsistency } from '../farm/integrity.js';
 import { LIMITS } from '../farm/vocabulary.js';
+import { listOwnerIds } from '../learn/learners.js';
 import { BACKUP_SLICES } from './contents.js';
 import { dropUnknownFields, isInstant, SLICE_SHAPES } from './shapes.js';
 
@@ -45,11 +46,7 @@ function findEnvelopeProblem(file, versions) {
 }
 
 function hasKnownLearners({ learners, progress, games }) {
-  const owners = [
-    learners.currentId,
-    ...[...Object.values(progress), games.bestScores].flatMap(Object.keys),
-    ...Object.values(games.saves).map(({ learnerId }) => learnerId),
-  ];
+  const owners = [learners.currentId, ...listOwnerIds(progress, games)];
   return owners.every((owner) => learners.all.some(({ id }) => id === owner));
 }
 

@@ -24,3 +24,11 @@ export const listFreeSymbols = (learners, learnerId) =>
   LEARNER_SYMBOLS.filter(
     (symbol) => !learners.some((other) => other.id !== learnerId && other.symbol === symbol),
   );
+
+/** The ids of the learners who have progress or a game, each once. */
+export const listOwnerIds = (progress, games) => [
+  ...new Set([
+    ...[...Object.values(progress), games.bestScores].flatMap(Object.keys),
+    ...Object.values(games.saves).map(({ learnerId }) => learnerId),
+  ]),
+];

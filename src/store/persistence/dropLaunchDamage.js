@@ -1,16 +1,12 @@
-import { FIRST_LEARNER, LEARNER_SYMBOLS } from '../../domain/learn/learners.js';
+import { FIRST_LEARNER, LEARNER_SYMBOLS, listOwnerIds } from '../../domain/learn/learners.js';
 import { settingsChanged } from '../settings/settingsSlice.js';
 import { openSoundSlices, saveChange } from './persistenceThunks.js';
 import { LAUNCH_SLICES } from './storedSlices.js';
 
 /** A nameless learner for each one who has progress or a game. */
 function recoverLearners({ progress: { _persist, ...tables }, games }) {
-  const owners = new Set([
-    ...Object.values(tables).flatMap(Object.keys),
-    ...Object.keys(games.bestScores),
-    ...Object.values(games.saves).map(({ learnerId }) => learnerId),
-  ]);
-  const all = [...owners].map((id, at) => ({ ...FIRST_LEARNER, id, symbol: LEARNER_SYMBOLS[at] }));
+  const owners = listOwnerIds(tables, games);
+  const all = owners.map((id, at) => ({ ...FIRST_LEARNER, id, symbol: LEARNER_SYMBOLS[at] }));
   return all.length ? { all, currentId: all[0].id } : {};
 }
 
