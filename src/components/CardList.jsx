@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors.js';
-import { cardSurface, space } from '../constants/layout.js';
+import { barSurface, cardSurface, space } from '../constants/layout.js';
 import IconButton from './IconButton.jsx';
 
 const ADD_SIZE = 60;
@@ -45,13 +45,6 @@ export default function CardList({ add, bar, ...props }) {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { flexGrow: 1, padding: space.lg, gap: space.md },
-  bar: {
-    gap: space.sm,
-    paddingTop: space.sm,
-    paddingHorizontal: space.lg,
-    backgroundColor: colors.card,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-  },
+  bar: barSurface,
   add: { position: 'absolute', right: space.lg, boxShadow: cardSurface.boxShadow },
 });

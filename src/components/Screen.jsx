@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors.js';
-import { space } from '../constants/layout.js';
+import { barSurface, space } from '../constants/layout.js';
 
 /** A scrolling page. `banner` runs edge to edge above it, and `footer` stays in place below. */
 export default function Screen({ banner, footer, isDense, children, ...props }) {
@@ -29,11 +29,5 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 1 },
   content: { flexGrow: 1, padding: space.lg, gap: space.md },
   dense: { paddingVertical: space.md, gap: space.sm },
-  footer: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    gap: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-  },
+  footer: barSurface,
 });

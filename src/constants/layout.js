@@ -13,6 +13,16 @@ export const cardSurface = {
   boxShadow: `0 2px 6px ${colors.shadow}`,
 };
 
+/** The bar that stays in place at the foot of a screen. */
+export const barSurface = {
+  gap: space.sm,
+  paddingHorizontal: space.lg,
+  paddingVertical: space.sm,
+  backgroundColor: colors.card,
+  borderTopWidth: 1,
+  borderTopColor: colors.line,
+};
+
 export const inputSurface = {
   minHeight: target.normal,
   paddingHorizontal: space.md,
