@@ -572,11 +572,11 @@ learners.name:
   status: draft
 learners.remove:
   fr: Supprimer cette personne
-  text: Tutu nusrɔ̃la sia
+  text: Tutu ame sia
   status: draft
 learners.removeTitle:
   fr: Supprimer cette personne ?
-  text: Èdi be yeatutu nusrɔ̃la sia?
+  text: Èdi be yeatutu ame sia?
   status: draft
 learners.removeMessage:
   fr: Ses résultats, ses révisions et ses jeux seront effacés.
@@ -1423,8 +1423,8 @@ farm.problems.linked:
   text: Trɔ asi le dɔ alo nudzɔdzɔ si me ga ŋuti nuŋlɔɖi sia tso la ŋu.
   status: draft
 farm.problems.farmFull:
-  fr: Le carnet est plein ({{records}} lignes). Faites une sauvegarde, puis supprimez d’anciennes cultures.
-  text: Agbalẽa yɔ (fli {{records}}). Dzra copie ɖo, emegbe nàtutu agblemenuku xoxo aɖewo.
+  fr: Il n’y a plus de place dans « Ma ferme » ({{records}} lignes). Faites une sauvegarde, puis supprimez d’anciennes cultures.
+  text: « Nye agbledede » yɔ (fli {{records}}). Dzra copie ɖo, emegbe nàtutu agblemenuku xoxo aɖewo.
   status: draft
 farm.problems.overPlot:
   fr: La parcelle est plus petite. Corrigez cette surface, ou celle de la parcelle.
@@ -1483,12 +1483,12 @@ contents.transactions_other:
   text: Ga ŋuti nuŋlɔɖi {{count}}
   status: draft
 contents.learners_one:
-  fr: "{{count}} apprenant"
-  text: Nusrɔ̃la {{count}}
+  fr: "{{count}} personne"
+  text: Ame {{count}}
   status: draft
 contents.learners_other:
-  fr: "{{count}} apprenants"
-  text: Nusrɔ̃la {{count}}
+  fr: "{{count}} personnes"
+  text: Ame {{count}}
   status: draft
 contents.lessons_one:
   fr: "{{count}} leçon suivie"
@@ -1519,8 +1519,8 @@ settings.erase:
   text: Tutu nye agbledede ŋuti nyatakakawo ɖa
   status: draft
 settings.rows.PackList.title:
-  fr: Leçons et jeux
-  text: Nufiafiawo kple fefewo
+  fr: Cours et jeux
+  text: Nusɔsrɔ̃wo kple fefewo
   status: draft
 settings.rows.PackList.hint:
   fr: Télécharger, mettre à jour ou supprimer.
@@ -1535,20 +1535,20 @@ settings.rows.Backup.hint:
   text: Dzra wò nyatakakawo ƒe copie ɖo, alo gbugbɔe xɔ.
   status: draft
 settings.rows.Learners.title:
-  fr: Apprenants
-  text: Nusrɔ̃lawo
+  fr: Qui apprend ?
+  text: Ame kae le nu srɔ̃m?
   status: draft
 settings.rows.Learners.hint:
-  fr: Chaque personne garde ses leçons et ses scores.
-  text: Ame sia ame ƒe nufiafiawo kple score-wo nɔa vovo.
+  fr: Chaque personne garde ses leçons et ses résultats.
+  text: Ame sia ame ƒe nufiafiawo kple metsonuwo nɔa vovo.
   status: draft
 settings.rows.ForumAccount.title:
-  fr: Compte du forum
-  text: Forum ƒe akɔnta
+  fr: Mon compte
+  text: Nye akɔnta
   status: draft
 settings.rows.ForumAccount.hint:
-  fr: Se connecter, se déconnecter, voir son code.
-  text: Ge ɖe eme, do le eme, kpɔ wò code.
+  fr: Se connecter au forum, se déconnecter, voir son code.
+  text: Ge ɖe forum me, do le eme, kpɔ wò code.
   status: draft
 settings.rows.About.title:
   fr: À propos
@@ -1563,8 +1563,8 @@ settings.storage.title:
   text: Teƒe si wozã
   status: draft
 settings.storage.packs:
-  fr: Leçons, jeux et vidéos
-  text: Nufiafiawo, fefewo kple videowo
+  fr: Cours, jeux et vidéos
+  text: Nusɔsrɔ̃wo, fefewo kple videowo
   status: draft
 settings.storage.personal:
   fr: Vos données
@@ -1639,8 +1639,8 @@ backup.holds:
   text: "Nu siawoe le copie si wowɔ le {{instant}} me:"
   status: draft
 backup.replaceWarning:
-  fr: Elle remplacera la ferme, les apprenants, les leçons suivies et les parties de ce téléphone.
-  text: Copie la axɔ ɖe agbledede, nusrɔ̃lawo, nufiafia siwo wosrɔ̃ kple fefe siwo le kaƒomɔ sia me la teƒe. Esiwo le eme fifia la abu.
+  fr: Elle remplacera la ferme, les personnes, les leçons suivies et les parties de ce téléphone.
+  text: Copie la axɔ ɖe agbledede, amewo, nufiafia siwo wosrɔ̃ kple fefe siwo le kaƒomɔ sia me la teƒe. Esiwo le eme fifia la abu.
   status: draft
 backup.replace:
   fr: Tout remplacer
@@ -1687,12 +1687,12 @@ backup.problems.badValue:
   text: "Fael sia gblẽ: ŋkeke, xexlẽme alo nuŋɔŋlɔ aɖe si mesɔ o la le eme."
   status: draft
 backup.problems.tooManyRecords:
-  fr: Ce fichier a plus de lignes que le carnet ne peut en garder.
-  text: Fli siwo le fael sia me sɔ gbɔ wu esiwo agbalẽa ate ŋu axɔ.
+  fr: Ce fichier a plus de lignes que « Ma ferme » ne peut en garder.
+  text: Fli siwo le fael sia me sɔ gbɔ wu esiwo « Nye agbledede » ate ŋu axɔ.
   status: draft
 backup.problems.orphan:
-  fr: "Ce fichier est abîmé : il manque une parcelle, une culture, un animal ou un apprenant."
-  text: "Fael sia gblẽ: agble, agblemenuku, lã alo nusrɔ̃la aɖe bu le eme."
+  fr: "Ce fichier est abîmé : il manque une parcelle, une culture, un animal ou une personne."
+  text: "Fael sia gblẽ: agble, agblemenuku, lã alo ame aɖe bu le eme."
   status: draft
 backup.problems.duplicateTag:
   fr: "Ce fichier est abîmé : deux animaux du troupeau ont le même numéro."
@@ -1759,8 +1759,8 @@ erase.goes:
   text: Nu siwo woatutu ɖa
   status: draft
 erase.progress:
-  fr: Tous les progrès et les scores
-  text: Ŋgɔyiyiwo kple score-wo katã
+  fr: Tous les progrès, résultats et records
+  text: Ŋgɔyiyiwo, metsonuwo kple score nyuitɔwo katã
   status: draft
 erase.posts:
   fr: Les messages du forum pas encore envoyés
@@ -1771,8 +1771,8 @@ erase.copy:
   text: Copie si Nuku dzra ɖo ɖe kaƒomɔ sia me
   status: draft
 erase.kept:
-  fr: Les leçons téléchargées et la langue restent.
-  text: Nufiafia siwo nèhe ɖa anyi kple gbegbɔgblɔa anɔ anyi.
+  fr: Les cours téléchargés et la langue restent.
+  text: Nusɔsrɔ̃ siwo nèhe ɖa anyi kple gbegbɔgblɔa anɔ anyi.
   status: draft
 erase.exportFirst:
   fr: Gardez d’abord une copie
@@ -1959,7 +1959,7 @@ games.slots.damagedTitle:
   text: Fefe sia gblẽ
   status: draft
 games.slots.damaged:
-  fr: Elle ne peut pas s’ouvrir. Vous pouvez la recommencer. Votre record est gardé.
+  fr: Elle ne peut pas s’ouvrir. Vous pouvez rejouer. Votre record est gardé.
   text: Mate ŋu aʋu o. Àte ŋu agadze egɔme. Wò score nyuitɔ anɔ anyi.
   status: draft
 games.season.number:
@@ -2408,7 +2408,7 @@ forum.category.all:
   status: draft
 forum.category.crops:
   fr: Cultures
-  text: Agble me nukuwo
+  text: Agblemenukuwo
   status: draft
 forum.category.livestock:
   fr: Élevage
@@ -2715,8 +2715,8 @@ library.kept:
   text: Esiwo nèhe ɖa anyi
   status: draft
 library.otherTheme:
-  fr: Autres sujets
-  text: Nyati bubuwo
+  fr: Autres thèmes
+  text: Nyati ƒomevi bubuwo
   status: draft
 library.type.pdf:
   fr: Document

@@ -1423,8 +1423,8 @@ farm.problems.linked:
   text: Ñɔɔzɩ tʋmɩyɛ yaa événement ɖenɖe opération kʋnɛ kɩlɩnaa yɔ.
   status: draft
 farm.problems.farmFull:
-  fr: Le carnet est plein ({{records}} lignes). Faites une sauvegarde, puis supprimez d’anciennes cultures.
-  text: Carnet suwa (caŋa {{records}}). Sɩɩ lɛɛzʋʋ, nɛ pʋwayɩ ŋhɩzɩ culture kɩbɩma.
+  fr: Il n’y a plus de place dans « Ma ferme » ({{records}} lignes). Faites une sauvegarde, puis supprimez d’anciennes cultures.
+  text: « Ma-haɖaʋ » suwa (caŋa {{records}}). Sɩɩ lɛɛzʋʋ, nɛ pʋwayɩ ŋhɩzɩ culture kɩbɩma.
   status: draft
 farm.problems.overPlot:
   fr: La parcelle est plus petite. Corrigez cette surface, ou celle de la parcelle.
@@ -1483,12 +1483,12 @@ contents.transactions_other:
   text: Opération waa {{count}}
   status: draft
 contents.learners_one:
-  fr: "{{count}} apprenant"
-  text: Kpɛlɩkɩyʋ {{count}}
+  fr: "{{count}} personne"
+  text: Ɛyʋ {{count}}
   status: draft
 contents.learners_other:
-  fr: "{{count}} apprenants"
-  text: Kpɛlɩkɩyaa {{count}}
+  fr: "{{count}} personnes"
+  text: Ɛyaa {{count}}
   status: draft
 contents.lessons_one:
   fr: "{{count}} leçon suivie"
@@ -1519,8 +1519,8 @@ settings.erase:
   text: Hɩzɩ ma-haɖaʋ kiheyitu
   status: draft
 settings.rows.PackList.title:
-  fr: Leçons et jeux
-  text: Leçon waa nɛ aleɣya
+  fr: Cours et jeux
+  text: Kpɛlɩkʋʋ nɛ aleɣya
   status: draft
 settings.rows.PackList.hint:
   fr: Télécharger, mettre à jour ou supprimer.
@@ -1535,20 +1535,20 @@ settings.rows.Backup.hint:
   text: Sɩɩ ñe-kiheyitu lɛɛzʋʋ, yaa kitina-pʋ.
   status: draft
 settings.rows.Learners.title:
-  fr: Apprenants
-  text: Kpɛlɩkɩyaa
+  fr: Qui apprend ?
+  text: Anɩ kpɛlɩkɩɣna ?
   status: draft
 settings.rows.Learners.hint:
-  fr: Chaque personne garde ses leçons et ses scores.
-  text: Paa weyi ɛwɛna e-leçon waa nɛ e-score waa.
+  fr: Chaque personne garde ses leçons et ses résultats.
+  text: Paa weyi ɛwɛna e-leçon waa nɛ e-résultat waa.
   status: draft
 settings.rows.ForumAccount.title:
-  fr: Compte du forum
-  text: Forum koozaɣ
+  fr: Mon compte
+  text: Mon-koozaɣ
   status: draft
 settings.rows.ForumAccount.hint:
-  fr: Se connecter, se déconnecter, voir son code.
-  text: Kpɩtɩna, cɛ kpɩtɩnaʋ, cɔna ño-code.
+  fr: Se connecter au forum, se déconnecter, voir son code.
+  text: Kpɩtɩna forum, cɛ kpɩtɩnaʋ, cɔna ño-code.
   status: draft
 settings.rows.About.title:
   fr: À propos
@@ -1563,8 +1563,8 @@ settings.storage.title:
   text: Lone nɖɩ pakpaɣaa yɔ
   status: draft
 settings.storage.packs:
-  fr: Leçons, jeux et vidéos
-  text: Leçon waa, aleɣya nɛ video waa
+  fr: Cours, jeux et vidéos
+  text: Kpɛlɩkʋʋ, aleɣya nɛ video waa
   status: draft
 settings.storage.personal:
   fr: Vos données
@@ -1639,8 +1639,8 @@ backup.holds:
   text: "{{instant}} lɛɛzʋʋ taa wɛ :"
   status: draft
 backup.replaceWarning:
-  fr: Elle remplacera la ferme, les apprenants, les leçons suivies et les parties de ce téléphone.
-  text: Pakaɣ hɩzʋʋ kaŋgalaafu kʋnɛ kɩ-taa haɖaʋ, kpɛlɩkɩyaa, leçon waa mba pɛkpɛlɩkaa yɔ nɛ partie waa. Lɛɛzʋʋ kaɣ kpaɣʋ pɩ-lone.
+  fr: Elle remplacera la ferme, les personnes, les leçons suivies et les parties de ce téléphone.
+  text: Pakaɣ hɩzʋʋ kaŋgalaafu kʋnɛ kɩ-taa haɖaʋ, ɛyaa, leçon waa mba pɛkpɛlɩkaa yɔ nɛ partie waa. Lɛɛzʋʋ kaɣ kpaɣʋ pɩ-lone.
   status: draft
 backup.replace:
   fr: Tout remplacer
@@ -1687,12 +1687,12 @@ backup.problems.badValue:
   text: "Takayaɣ kanɛ kɛwɛɛkaa : ka-taa evemiye, nombre yaa tɔm natʋyʋ fɛyɩ ɖeu."
   status: draft
 backup.problems.tooManyRecords:
-  fr: Ce fichier a plus de lignes que le carnet ne peut en garder.
-  text: Takayaɣ kanɛ ka-taa tɔm kɩlɩ ndʋ carnet pɩzɩɣ kɩɖɔkɩ yɔ.
+  fr: Ce fichier a plus de lignes que « Ma ferme » ne peut en garder.
+  text: Takayaɣ kanɛ ka-taa tɔm kɩlɩ ndʋ « Ma-haɖaʋ » pɩzɩɣ kɩɖɔkɩ yɔ.
   status: draft
 backup.problems.orphan:
-  fr: "Ce fichier est abîmé : il manque une parcelle, une culture, un animal ou un apprenant."
-  text: "Takayaɣ kanɛ kɛwɛɛkaa : hayɩm, culture, kpɩnɛ yaa kpɛlɩkɩyʋ nɔɔyʋ fɛyɩ."
+  fr: "Ce fichier est abîmé : il manque une parcelle, une culture, un animal ou une personne."
+  text: "Takayaɣ kanɛ kɛwɛɛkaa : hayɩm, culture, kpɩnɛ yaa ɛyʋ nɔɔyʋ fɛyɩ."
   status: draft
 backup.problems.duplicateTag:
   fr: "Ce fichier est abîmé : deux animaux du troupeau ont le même numéro."
@@ -1759,8 +1759,8 @@ erase.goes:
   text: Mbʋ pakaɣ hɩzʋʋ yɔ
   status: draft
 erase.progress:
-  fr: Tous les progrès et les scores
-  text: Ɛsɩndaa wobu nɛ score waa tɩŋa
+  fr: Tous les progrès, résultats et records
+  text: Ɛsɩndaa wobu, résultat waa nɛ record waa tɩŋa
   status: draft
 erase.posts:
   fr: Les messages du forum pas encore envoyés
@@ -1771,8 +1771,8 @@ erase.copy:
   text: Kaŋgalaafu kʋnɛ kɩ-taa sɩnaʋ lɛɛzʋʋ
   status: draft
 erase.kept:
-  fr: Les leçons téléchargées et la langue restent.
-  text: Leçon waa mba ŋlabɩ télécharger yɔ nɛ kʋnʋŋ pakazɩɣ.
+  fr: Les cours téléchargés et la langue restent.
+  text: Kpɛlɩkʋʋ ŋgʋ ŋlabɩ télécharger yɔ nɛ kʋnʋŋ pakazɩɣ.
   status: draft
 erase.exportFirst:
   fr: Gardez d’abord une copie
@@ -1959,7 +1959,7 @@ games.slots.damagedTitle:
   text: Partie kʋnɛ kɩwɛɛkaa
   status: draft
 games.slots.damaged:
-  fr: Elle ne peut pas s’ouvrir. Vous pouvez la recommencer. Votre record est gardé.
+  fr: Elle ne peut pas s’ouvrir. Vous pouvez rejouer. Votre record est gardé.
   text: Paapɩzɩɣ pokuli-kʋ. Ŋpɩzɩɣ ŋtasɩ-kʋ paɣzʋʋ. Ñe-record kazɩɣ.
   status: draft
 games.season.number:
@@ -2715,8 +2715,8 @@ library.kept:
   text: Kaŋgalaafu taa ñɩmbʋ
   status: draft
 library.otherTheme:
-  fr: Autres sujets
-  text: Tɔm lɛɛtʋ
+  fr: Autres thèmes
+  text: Tɔm pɩlɩŋ lɛɛŋ
   status: draft
 library.type.pdf:
   fr: Document
