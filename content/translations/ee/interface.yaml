@@ -1848,7 +1848,7 @@ about.languages.text:
   status: draft
 about.software.title:
   fr: Logiciels libres
-  text: Logiciels libres
+  text: Ablɔɖe sɔƒtwɛwo
   status: draft
 about.software.text:
   fr: La voix, les lettres, les icônes et le lecteur de documents viennent de ces projets.

@@ -792,11 +792,11 @@ farm.sheep.present_other:
   status: draft
 farm.sheepEvents.title:
   fr: Événement
-  text: Événement
+  text: Mbʋ pɩlaba yɔ
   status: draft
 farm.sheepEvents.emptyTitle:
   fr: Aucun événement
-  text: Événement fɛyɩ
+  text: Nabʋyʋ tɩla
   status: draft
 farm.sheepEvents.emptyMessage:
   fr: Notez les vaccins, les pesées ou la vente de cet animal.
@@ -804,23 +804,23 @@ farm.sheepEvents.emptyMessage:
   status: draft
 farm.sheepEvents.addFirst:
   fr: Ajouter le premier événement
-  text: Sɔzɩ kajalaɣ événement
+  text: Sɔzɩ mbʋ pɩlabɩ kajalaɣ yɔ
   status: draft
 farm.sheepEvents.add:
   fr: Ajouter un événement
-  text: Sɔzɩ événement
+  text: Sɔzɩ mbʋ pɩlaba yɔ
   status: draft
 farm.sheepEvents.deleteTitle:
   fr: Supprimer cet événement ?
-  text: Ŋsɔɔlaa se ŋhɩzɩ événement kʋnɛ na ?
+  text: Ŋsɔɔlaa se ŋhɩzɩ mbʋ pɩlaba yɔ na ?
   status: draft
 farm.transactions.title:
   fr: Opération
-  text: Opération
+  text: Liidiye sʋʋ yaa lɩʋ
   status: draft
 farm.transactions.emptyTitle:
   fr: Aucune opération
-  text: Opération fɛyɩ
+  text: Liidiye sʋʋ yaa lɩʋ fɛyɩ
   status: draft
 farm.transactions.emptyMessage:
   fr: Notez l’argent qui entre et l’argent qui sort.
@@ -828,15 +828,15 @@ farm.transactions.emptyMessage:
   status: draft
 farm.transactions.addFirst:
   fr: Ajouter la première opération
-  text: Sɔzɩ kajalaɣ opération
+  text: Sɔzɩ kajalaɣ liidiye sʋʋ yaa lɩʋ
   status: draft
 farm.transactions.add:
   fr: Ajouter une opération
-  text: Sɔzɩ opération
+  text: Sɔzɩ liidiye sʋʋ yaa lɩʋ
   status: draft
 farm.transactions.deleteTitle:
   fr: Supprimer cette opération ?
-  text: Ŋsɔɔlaa se ŋhɩzɩ opération kʋnɛ na ?
+  text: Ŋsɔɔlaa se ŋhɩzɩ liidiye sʋʋ yaa lɩʋ kʋnɛ na ?
   status: draft
 farm.ledger.income:
   fr: Recettes
@@ -1392,7 +1392,7 @@ farm.problems.beforeMother:
   status: draft
 farm.problems.afterEvents:
   fr: Cet animal a déjà un événement ou un petit avant ce jour.
-  text: Pʋcɔ nɛ evemiye ɖɩnɛ ɖɩtalɩ lɛ, kpɩnɛ ɖɩnɛ ɖɩwɛna événement yaa pɩɣa.
+  text: Pʋcɔ nɛ evemiye ɖɩnɛ ɖɩtalɩ lɛ, kpɩnɛ ɖɩnɛ ɖɩwɛna pɩɣa yaa nabʋyʋ labɩ-ɖɩ.
   status: draft
 farm.problems.beforeBirth:
   fr: Ce jour est avant la naissance de l’animal.
@@ -1400,7 +1400,7 @@ farm.problems.beforeBirth:
   status: draft
 farm.problems.beforeEvents:
   fr: Cet animal a déjà un événement après ce jour.
-  text: Evemiye ɖɩnɛ ɖɩ-wayɩ lɛ, kpɩnɛ ɖɩnɛ ɖɩwɛna événement.
+  text: Evemiye ɖɩnɛ ɖɩ-wayɩ lɛ, nabʋyʋ labɩ kpɩnɛ ɖɩnɛ.
   status: draft
 farm.problems.afterExit:
   fr: Cet animal est vendu ou mort avant ce jour.
@@ -1420,7 +1420,7 @@ farm.problems.afterHarvest:
   status: draft
 farm.problems.linked:
   fr: Modifiez le travail ou l’événement d’où vient cette opération.
-  text: Ñɔɔzɩ tʋmɩyɛ yaa événement ɖenɖe opération kʋnɛ kɩlɩnaa yɔ.
+  text: Ñɔɔzɩ tʋmɩyɛ yaa mbʋ pɩlaba yɔ, ɖenɖe liidiye sʋʋ yaa lɩʋ kʋnɛ kɩlɩnaa yɔ.
   status: draft
 farm.problems.farmFull:
   fr: Il n’y a plus de place dans « Ma ferme » ({{records}} lignes). Faites une sauvegarde, puis supprimez d’anciennes cultures.
@@ -1468,19 +1468,19 @@ contents.sheep_other:
   status: draft
 contents.sheepEvents_one:
   fr: "{{count}} événement"
-  text: Événement {{count}}
+  text: "Mbʋ pɩlaba yɔ : {{count}}"
   status: draft
 contents.sheepEvents_other:
   fr: "{{count}} événements"
-  text: Événement waa {{count}}
+  text: "Mbʋ pɩlaba yɔ : {{count}}"
   status: draft
 contents.transactions_one:
   fr: "{{count}} opération"
-  text: Opération {{count}}
+  text: "Liidiye sʋʋ yaa lɩʋ : {{count}}"
   status: draft
 contents.transactions_other:
   fr: "{{count}} opérations"
-  text: Opération waa {{count}}
+  text: "Liidiye sʋʋ yaa lɩʋ : {{count}}"
   status: draft
 contents.learners_one:
   fr: "{{count}} personne"
@@ -1700,7 +1700,7 @@ backup.problems.duplicateTag:
   status: draft
 backup.problems.wrongMoney:
   fr: "Ce fichier est abîmé : une opération ne correspond pas à son travail ou à sa vente."
-  text: "Takayaɣ kanɛ kɛwɛɛkaa : opération nakʋyʋ wɛ ndɩ nɛ kɩ-tʋmɩyɛ yaa kɩ-pɛdʋʋ."
+  text: "Takayaɣ kanɛ kɛwɛɛkaa : liidiye sʋʋ yaa lɩʋ nakʋyʋ wɛ ndɩ nɛ kɩ-tʋmɩyɛ yaa kɩ-pɛdʋʋ."
   status: draft
 backup.problems.wrongHistory:
   fr: "Ce fichier est abîmé : l’état d’un animal ou le poids d’une récolte est faux."
@@ -1848,7 +1848,7 @@ about.languages.text:
   status: draft
 about.software.title:
   fr: Logiciels libres
-  text: Logiciels libres
+  text: Logiciel waa mba pɛwɛ faaa yɔ
   status: draft
 about.software.text:
   fr: La voix, les lettres, les icônes et le lecteur de documents viennent de ces projets.
