@@ -115,7 +115,7 @@ weathers:
   - id: pests
     title: Une attaque de chenilles
     story: Le temps chaud fait sortir les chenilles. Elles passent de champ en champ.
-    picture: { name: games/weather-pests, alt: Des chenilles et des oiseaux attaquent un champ. }
+    picture: { name: games/weather-pests, alt: Des chenilles mangent les feuilles et l’épi d’un pied de maïs. }
     priceFactor: 1.05
     gainReason: Les chenilles ont épargné votre culture, et vous l’avez vendue un peu plus cher.
     lossReason: Les chenilles ont mangé une partie de la récolte.
