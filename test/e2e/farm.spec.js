@@ -330,7 +330,7 @@ test('erasing empties every list and keeps the packs, and a backup brings all ba
 
   await farmer.openSetting('Erase');
   await expect(phone.text('7 animaux')).toBeVisible();
-  await expect(phone.text('2 apprenants')).toBeVisible();
+  await expect(phone.text('2 personnes')).toBeVisible();
   const backup = await farmer.exportBackup();
   await expect(phone.button('Effacer pour toujours')).toBeDisabled();
   await phone.page.getByLabel('Pour confirmer, écrivez EFFACER').fill('effacer ');
