@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { colors } from '../constants/colors.js';
 import { typeScale } from '../constants/typography.js';
 
-export default function AppText({ variant = 'body', color, isCentered, style, ...props }) {
+export default memo(function AppText({ variant = 'body', color, isCentered, style, ...props }) {
   return (
     <Text
       style={[
@@ -15,7 +16,7 @@ export default function AppText({ variant = 'body', color, isCentered, style, ..
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typeScale,

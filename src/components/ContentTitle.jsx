@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors.js';
 import AppText from './AppText.jsx';
 
 /** The title of a course, module or lesson, with its French beneath while it is a draft. */
-export default function ContentTitle({
+export default memo(function ContentTitle({
   of: { title, frenchTitle, isTitleDraft },
   noteColor = colors.muted,
   style,
@@ -21,6 +22,6 @@ export default function ContentTitle({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ title: { flexShrink: 1 } });

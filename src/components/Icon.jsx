@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '../constants/colors.js';
 
@@ -25,7 +26,7 @@ const DRAWINGS = {
 };
 
 /** Always beside a label, so screen readers skip it. */
-export default function Icon({ name, size = 24, color = colors.forest }) {
+export default memo(function Icon({ name, size = 24, color = colors.forest }) {
   if (!(name in DRAWINGS)) return <Ionicons name={name} size={size} color={color} aria-hidden />;
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
@@ -39,4 +40,4 @@ export default function Icon({ name, size = 24, color = colors.forest }) {
       />
     </Svg>
   );
-}
+});

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors.js';
 import { radius } from '../constants/layout.js';
 import Icon from './Icon.jsx';
 
-export default function IconDisc({
+export default memo(function IconDisc({
   name,
   size = 44,
   ground = colors.limePale,
@@ -14,7 +15,7 @@ export default function IconDisc({
       <Icon name={name} size={Math.round(size * 0.56)} color={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },

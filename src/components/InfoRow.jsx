@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { colors } from '../constants/colors.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import Row from './Row.jsx';
 
-export default function InfoRow({ icon, color = colors.muted, variant, children }) {
+export default memo(function InfoRow({ icon, color = colors.muted, variant, children }) {
   return (
     <Row>
       <Icon name={icon} size={18} color={color} />
@@ -12,4 +13,4 @@ export default function InfoRow({ icon, color = colors.muted, variant, children 
       </AppText>
     </Row>
   );
-}
+});

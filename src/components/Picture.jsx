@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors.js';
 import { radius } from '../constants/layout.js';
 
 /** A 4:3 drawing, centred if it has a `maxWidth`. Without `alt`, screen readers skip it. */
-export default function Picture({ source, alt, maxWidth, style }) {
+export default memo(function Picture({ source, alt, maxWidth, style }) {
   const access = alt
     ? { accessible: true, role: 'img', 'aria-label': alt }
     : { 'aria-hidden': true };
@@ -18,7 +19,7 @@ export default function Picture({ source, alt, maxWidth, style }) {
   );
   // On a phone the height is worked out before a view's own maxWidth, which would crop the sides.
   return maxWidth ? <View style={[styles.centred, { maxWidth }]}>{picture}</View> : picture;
-}
+});
 
 const styles = StyleSheet.create({
   centred: { alignSelf: 'center', width: '100%' },

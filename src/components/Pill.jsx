@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { tones } from '../constants/colors.js';
 import { space } from '../constants/layout.js';
@@ -5,7 +6,7 @@ import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import Row from './Row.jsx';
 
-export default function Pill({ label, tone = 'neutral', icon = tones[tone].icon }) {
+export default memo(function Pill({ label, tone = 'neutral', icon = tones[tone].icon }) {
   const { ground, ink } = tones[tone];
   return (
     <Row style={[styles.pill, { backgroundColor: ground }]}>
@@ -15,7 +16,7 @@ export default function Pill({ label, tone = 'neutral', icon = tones[tone].icon 
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

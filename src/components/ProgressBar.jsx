@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors.js';
 import { radius, space } from '../constants/layout.js';
 
-export default function ProgressBar({ percent, label }) {
+export default memo(function ProgressBar({ percent, label }) {
   const value = Math.min(100, Math.round(percent));
   return (
     <View
@@ -17,7 +18,7 @@ export default function ProgressBar({ percent, label }) {
       <View style={[styles.fill, { width: `${value}%` }]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: {

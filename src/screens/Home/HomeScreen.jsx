@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button.jsx';
-import ContinueCard from '../../components/ContinueCard.jsx';
 import Later from '../../components/Later.jsx';
 import Screen from '../../components/Screen.jsx';
-import { useNextStep } from '../../hooks/useNextStep.js';
 import { selectCourses } from '../../store/lessons/courseSelectors.js';
 import DownloadSummary from './DownloadSummary.jsx';
 import HomeBanner from './HomeBanner.jsx';
+import HomeNextStep from './HomeNextStep.jsx';
 import HomeRescue from './HomeRescue.jsx';
 import HomeStats from './HomeStats.jsx';
 import HomeTiles from './HomeTiles.jsx';
@@ -15,14 +14,13 @@ import HomeTiles from './HomeTiles.jsx';
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const courses = useSelector(selectCourses);
-  const nextStep = useNextStep();
   const open = (route) => navigation.navigate(route);
   return (
     <Screen isDense banner={<HomeBanner onOpen={open} />}>
       <Later>
         <HomeRescue onOpen={() => open('Rescue')} />
       </Later>
-      {nextStep && <ContinueCard {...nextStep} />}
+      <HomeNextStep />
       <DownloadSummary hasCourses={courses.length > 0} onPress={() => open('PackList')} />
       <HomeTiles onOpen={open} />
       <Button

@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import LanguageLabels from '../../components/LanguageLabels.jsx';
 import { useLanguage } from '../../hooks/useLanguage.js';
 
-export default function LessonLabels({ lesson, voice }) {
+export default memo(function LessonLabels({ lesson, voice }) {
   const { language } = useLanguage();
   return (
     <LanguageLabels
@@ -10,4 +11,4 @@ export default function LessonLabels({ lesson, voice }) {
       voiceLanguages={voice && voice.language !== language ? [voice.language] : []}
     />
   );
-}
+});

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import { colors } from '../../constants/colors.js';
 
 /** A sentence of a pack. A draft has its French beneath, and French that stands in says so. */
-export default function LineText({ line, variant = 'lesson', isTranslated }) {
+export default memo(function LineText({ line, variant = 'lesson', isTranslated }) {
   const { t } = useTranslation();
   const note = line.isDraft ? line.french : isTranslated && line.isFallback && t('common.inFrench');
   return (
@@ -17,6 +18,6 @@ export default function LineText({ line, variant = 'lesson', isTranslated }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ text: { flexShrink: 1 } });

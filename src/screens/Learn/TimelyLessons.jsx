@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText.jsx';
@@ -13,7 +13,7 @@ import PictureCard from './PictureCard.jsx';
 const FARM = ['farm'];
 
 /** Lessons for the crops in My Farm. Learn never waits for the farm records, or fails with them. */
-export default function TimelyLessons() {
+export default memo(function TimelyLessons() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   useThunkValue(openSlices, FARM);
@@ -33,4 +33,4 @@ export default function TimelyLessons() {
       <LineText line={line} variant="caption" />
     </PictureCard>
   ));
-}
+});

@@ -34,7 +34,6 @@ export default function CoursePathScreen({ navigation, route }) {
             isFirst={at === 0}
             isLast={at === lessons.length - 1}
             isNext={lesson === next}
-            onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
           />
         ))}
       </View>

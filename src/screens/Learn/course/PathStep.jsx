@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText.jsx';
@@ -10,16 +12,9 @@ import { radius, space } from '../../../constants/layout.js';
 import { formatDuration, formatPercent } from '../../../utils/formatNumbers.js';
 import PictureCard from '../PictureCard.jsx';
 
-export default function PathStep({
-  lesson,
-  number,
-  progress = {},
-  isFirst,
-  isLast,
-  isNext,
-  onPress,
-}) {
+export default memo(function PathStep({ lesson, number, progress = {}, isFirst, isLast, isNext }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { completed, bestQuizScore, isListened, isTaskDone } = progress;
   const score = Number.isFinite(bestQuizScore) && formatPercent(bestQuizScore);
   const track = [styles.track, completed && styles.passed];
@@ -39,7 +34,7 @@ export default function PathStep({
       <PictureCard
         testID={`lesson-${lesson.id}`}
         picture={lesson.picture}
-        onPress={onPress}
+        onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
         style={[styles.card, isNext && styles.nextCard]}
       >
         <ContentTitle of={lesson} />
@@ -60,7 +55,7 @@ export default function PathStep({
       </PictureCard>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: space.sm },

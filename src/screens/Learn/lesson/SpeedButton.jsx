@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -16,7 +17,7 @@ const SPEEDS = [
   { rate: 1.3, icon: 'car' },
 ];
 
-export default function SpeedButton() {
+export default memo(function SpeedButton() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const rate = useSelector(selectSpeechRate);
@@ -36,7 +37,7 @@ export default function SpeedButton() {
       <AppText variant="tag">{speed}</AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {
