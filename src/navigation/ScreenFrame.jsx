@@ -4,13 +4,11 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmptyState from '../components/EmptyState.jsx';
 import Header from '../components/Header.jsx';
-import { FontScaleContext } from '../components/largeText.js';
 import Loading from '../components/Loading.jsx';
 import Notice from '../components/Notice.jsx';
 import Screen from '../components/Screen.jsx';
 import StatusStrip from '../components/StatusStrip.jsx';
 import { useIsOnline, useUnsavedChanges } from '../hooks/useDeviceState.js';
-import { useServices } from '../hooks/useServices.js';
 import CrashBoundary from './CrashBoundary.jsx';
 import ReadFailure from './ReadFailure.jsx';
 import { ROUTE_GROUPS } from './routeGroups.js';
@@ -22,7 +20,6 @@ export default function ScreenFrame({ navigation, route }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const { display } = useServices();
   const saving = useUnsavedChanges();
   const { screens, hasFailed, retry } = useScreenGroup(group);
   const titleKey = group.titles[route.name];
@@ -59,14 +56,12 @@ export default function ScreenFrame({ navigation, route }) {
       style={styles.frame}
     >
       <StatusStrip />
-      <FontScaleContext value={display.fontScale()}>
-        {titleKey && (
-          <Header title={t(titleKey)} isOnline={isOnline} onBack={() => navigation.goBack()} />
-        )}
-        <CrashBoundary renderFallback={renderCrash}>
-          {content ?? (hasFailed ? <ReadFailure onRetry={retry} /> : <Loading />)}
-        </CrashBoundary>
-      </FontScaleContext>
+      {titleKey && (
+        <Header title={t(titleKey)} isOnline={isOnline} onBack={() => navigation.goBack()} />
+      )}
+      <CrashBoundary renderFallback={renderCrash}>
+        {content ?? (hasFailed ? <ReadFailure onRetry={retry} /> : <Loading />)}
+      </CrashBoundary>
       {saving.hasUnsavedChanges && (
         <ScrollView style={[styles.warning, { marginBottom: insets.bottom }]}>
           <Notice

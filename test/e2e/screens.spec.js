@@ -10,7 +10,12 @@ import { tourForum } from './support/tours/forumTour.js';
 import { tourDamagedGames, tourGames } from './support/tours/gamesTour.js';
 import { tourFinishedCourse, tourLearn } from './support/tours/learnTour.js';
 import { tourLibrary } from './support/tours/libraryTour.js';
-import { tourDamage, tourRescue, tourSettings } from './support/tours/settingsTour.js';
+import {
+  tourDamage,
+  tourLaunchTrouble,
+  tourRescue,
+  tourSettings,
+} from './support/tours/settingsTour.js';
 import { tourWelcome } from './support/tours/welcomeTour.js';
 
 // Every screen and state. Their screenshots are left in .cache/e2e/shots/ to be looked at.
@@ -22,7 +27,7 @@ const TOURS = {
   Games: [tourGames, tourDamagedGames],
   Forum: [tourForum],
   Library: [tourLibrary],
-  'My Farm and Settings': [tourFarm, tourSettings, tourRescue, tourDamage],
+  'My Farm and Settings': [tourFarm, tourSettings, tourRescue, tourDamage, tourLaunchTrouble],
 };
 const LANGUAGES = ['fr', 'ee', 'kbp'];
 const DISPLAYS = [

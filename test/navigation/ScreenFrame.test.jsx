@@ -1,10 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
-import { ServicesContext } from '../../src/hooks/useServices.js';
 import { createI18n } from '../../src/i18n/createI18n.js';
 import ScreenFrame from '../../src/navigation/ScreenFrame.jsx';
-import { displayService } from '../../src/services/displayService.js';
 import { learnerSaved, selectLearners } from '../../src/store/learners/learnersSlice.js';
 import { saveChange } from '../../src/store/persistence/persistenceThunks.js';
 import { createTestPhone } from '../support/testPhone.js';
@@ -26,9 +24,7 @@ test('a screen that crashes offers the way back and Home, and loses no data', as
   await render(
     <Provider store={store}>
       <I18nextProvider i18n={createI18n()}>
-        <ServicesContext value={{ display: displayService }}>
-          <ScreenFrame navigation={navigation} route={{ name: 'Lesson' }} />
-        </ServicesContext>
+        <ScreenFrame navigation={navigation} route={{ name: 'Lesson' }} />
       </I18nextProvider>
     </Provider>,
   );

@@ -1,4 +1,5 @@
 import { farmerOn } from '../farmer.js';
+import { textOf } from '../phone.js';
 
 /** Erases the phone's data, then restores it from the backup that it made. */
 export async function tourSettings(phone, visit) {
@@ -89,4 +90,26 @@ export async function tourDamage(phone, visit) {
   await visit('damaged-restore');
   await farmer.answer('rescue.restore');
   await phone.tap(phone.t('trouble.goHome'));
+}
+
+/** It relaunches the app with a row that Home needs lost, and the installed packs go with it. */
+export async function tourLaunchTrouble(phone, visit) {
+  await farmerOn(phone).loseRow('packs/installed', { failedReads: 999 });
+  // The chosen language cannot be read either.
+  await phone.button(textOf('common.retry')).waitFor();
+  await visit('launch-read-failed');
+  await phone.setFaults({ failedReads: 0, isStorageFull: true });
+  await phone.tap(textOf('common.retry'));
+  await phone.tap(phone.t('trouble.dropDamage'));
+  await phone.text(phone.t('common.saveFailed')).scrollIntoViewIfNeeded();
+  await visit('launch-damaged');
+  await phone.setFaults({ isStorageFull: false });
+  await phone.tap(phone.t('trouble.dropDamage'));
+
+  await phone.button(phone.t('home.settings')).waitFor();
+  await phone.setFaults({ isStorageFull: true });
+  // Settings stores the list of packs that it fetches.
+  await phone.tap(phone.t('home.settings'));
+  await phone.text(phone.t('trouble.unsaved')).waitFor();
+  await visit('unsaved');
 }
