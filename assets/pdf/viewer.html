@@ -69,11 +69,12 @@
 }
 </script>
 <script>
-// Draws one page at a time. src/hooks/usePdfViewer.js is the other side of these messages.
+// Shows one page at a time. src/hooks/usePdfViewer.js is the other side of these messages.
 {
   const ZOOMS = [1, 2, 3, 4];
   // 16 MB of canvas, which a phone with 1 GB of memory can spare.
   const MAX_PIXELS = 4e6;
+  const AHEAD_DELAY_MS = 300;
 
   const scroller = document.getElementById('scroller');
   const sheet = document.getElementById('sheet');
@@ -82,6 +83,7 @@
   const pieces = [];
   const wanted = { page: 1, zoom: 1 };
   let shown = {};
+  let ahead = {};
   let pdf;
   let work = Promise.resolve();
 
@@ -92,7 +94,8 @@
       .catch(({ name }) => tell({ type: name === 'PasswordException' ? 'failed' : 'damaged' }));
   };
 
-  const paint = async (pdfPage, cssWidth) => {
+  const paint = async (page, cssWidth) => {
+    const pdfPage = await pdf.getPage(page);
     const { width, height } = pdfPage.getViewport({ scale: 1 });
     const sharpScale = (cssWidth * window.devicePixelRatio) / width;
     const viewport = pdfPage.getViewport({
@@ -103,23 +106,36 @@
     canvas.height = viewport.height;
     const canvasContext = canvas.getContext('2d', { alpha: false });
     await pdfPage.render({ canvasContext, viewport }).promise;
-    return canvas;
+    return { page, width: cssWidth, canvas, pdfPage };
+  };
+
+  const isWanted = ({ page, width }) => page === wanted.page && width === sheet.clientWidth;
+
+  const release = ({ page, canvas, pdfPage }) => {
+    // A canvas keeps its memory until it is collected, unless it is emptied.
+    if (canvas) canvas.width = 0;
+    if (page !== wanted.page) pdfPage?.cleanup();
+  };
+
+  /** Paints the next page while this one is read. If it cannot be, turning to it says so. */
+  const paintAhead = async () => {
+    if (!isWanted(shown) || wanted.zoom > ZOOMS[0] || shown.page === pdf.numPages) return;
+    if (!ahead.canvas) ahead = await paint(shown.page + 1, shown.width).catch(() => ({}));
   };
 
   const draw = async () => {
     const { page, zoom } = wanted;
     const width = sheet.clientWidth;
-    if (!pdf || width === 0 || (shown.page === page && shown.width === width)) return;
-    const pdfPage = await pdf.getPage(page);
-    const canvas = await paint(pdfPage, width);
-    sheet.replaceChildren(canvas);
-    // A canvas keeps its memory until it is collected, unless it is emptied.
-    if (shown.canvas) shown.canvas.width = 0;
-    if (shown.page !== page) {
-      scroller.scrollTo(0, 0);
-      shown.pdfPage?.cleanup();
+    if (!pdf || width === 0 || isWanted(shown)) return;
+    if (!isWanted(ahead)) {
+      release(ahead);
+      ahead = await paint(page, width);
     }
-    shown = { page, width, canvas, pdfPage };
+    const { canvas, pdfPage } = ahead;
+    sheet.replaceChildren(canvas);
+    release(shown);
+    if (shown.page !== page) scroller.scrollTo(0, 0);
+    [shown, ahead] = [ahead, {}];
     tell({
       type: 'drawn',
       page,
@@ -130,6 +146,8 @@
     // Screen readers read what is inside a canvas.
     const { items } = await pdfPage.getTextContent();
     canvas.textContent = items.map(({ str, hasEOL }) => str + (hasEOL ? '\n' : '')).join('');
+    // pdf.js would otherwise hold up the frame that shows this page.
+    setTimeout(enqueue, AHEAD_DELAY_MS, paintAhead);
   };
 
   const reader = {

@@ -180,7 +180,7 @@ test('the accounting game is played to its end offline, with every answer explai
         const [type, mark] = page.split('-');
         if (page === 'income') {
           await phone.page.getByRole('textbox').fill('1500,5');
-          await phone.tap('Vérifier');
+          await phone.tap('Valider');
           await expect(phone.text('Écrivez un nombre entier')).toBeVisible();
         }
         if (!mark) return;

@@ -89,12 +89,12 @@ test('a PDF and a video open offline, and deleting them frees their space', asyn
 
 test('buttons turn and zoom the page, within its limits', async ({ phone }) => {
   await openSheet(phone);
-  await expect(phone.button('Page d’avant')).toBeDisabled();
+  await expect(phone.button('Page précédente')).toBeDisabled();
   await expect(phone.button('Réduire')).toBeDisabled();
   await phone.button('Page suivante').click({ clickCount: 6 });
   await expect(phone.text('Page 4 sur 4')).toBeVisible();
   await expect(phone.button('Page suivante')).toBeDisabled();
-  await phone.tap('Page d’avant');
+  await phone.tap('Page précédente');
   await expect(drawnPage(phone)).toContainText('Page 3');
 
   const fitted = await measurePage(phone);
@@ -106,6 +106,35 @@ test('buttons turn and zoom the page, within its limits', async ({ phone }) => {
   expect(pixels).toBeLessThanOrEqual(4e6);
   await phone.tap('Réduire');
   await expectZoom(phone, 3);
+});
+
+test('the next page is drawn ahead, and no more than two pages stay in memory', async ({
+  phone,
+}) => {
+  await openSheet(phone);
+  await phone.tap('Agrandir');
+  await expect(phone.button('Réduire')).toBeEnabled();
+  await drawnPage(phone).evaluate(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    window.pages = [];
+    HTMLCanvasElement.prototype.getContext = function (kind, options) {
+      if (options?.alpha === false) window.pages.push(this);
+      return getContext.call(this, kind, options);
+    };
+  });
+  const listPages = () =>
+    drawnPage(phone).evaluate(() =>
+      window.pages.map((page) => (page.isConnected ? 'shown' : page.width ? 'held' : 'freed')),
+    );
+
+  await phone.tap('Réduire');
+  await expect.poll(listPages).toEqual(['shown', 'held']);
+  await phone.tap('Page suivante');
+  await expect.poll(listPages).toEqual(['freed', 'shown', 'held']);
+  await expect(drawnPage(phone)).toContainText('Page 2');
+  expect((await measurePage(phone)).inked).toBeGreaterThan(0.2);
+  await phone.tap('Agrandir');
+  await expect.poll(listPages).toEqual(['freed', 'freed', 'freed', 'shown']);
 });
 
 test('a swipe turns the page, and a pinch or a double tap zooms it', async ({ phone }) => {

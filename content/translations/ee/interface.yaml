@@ -2343,8 +2343,8 @@ games.accounting.needSign:
   text: "Tia ɖeka gbã: viɖe alo nububu."
   status: draft
 games.accounting.check:
-  fr: Vérifier
-  text: Dzro eme
+  fr: Valider
+  text: Ɖo kpe edzi
   status: draft
 games.accounting.right:
   fr: Bonne réponse !
@@ -2767,7 +2767,7 @@ library.page:
   text: Axa {{page}} le {{total}} me
   status: draft
 library.previousPage:
-  fr: Page d’avant
+  fr: Page précédente
   text: Axa si do ŋgɔ
   status: draft
 library.nextPage:

@@ -2343,8 +2343,8 @@ games.accounting.needSign:
   text: "Calɩ nɛ ŋlɩzɩ : kɛzɛɣa yaa lesuu."
   status: draft
 games.accounting.check:
-  fr: Vérifier
-  text: Wili pɩ-taa
+  fr: Valider
+  text: Cuuzi
   status: draft
 games.accounting.right:
   fr: Bonne réponse !
@@ -2767,7 +2767,7 @@ library.page:
   text: Takayɩhayʋʋ {{page}}/{{total}}
   status: draft
 library.previousPage:
-  fr: Page d’avant
+  fr: Page précédente
   text: Wayɩ takayɩhayʋʋ
   status: draft
 library.nextPage:
