@@ -2408,7 +2408,7 @@ forum.category.all:
   status: draft
 forum.category.crops:
   fr: Cultures
-  text: Agblemenukuwo
+  text: Agble me nukuwo
   status: draft
 forum.category.livestock:
   fr: Élevage
