@@ -59,7 +59,8 @@ export async function createPhone(context, { appUrl, packsUrl }) {
   const crashes = [];
   await context.route(`${appUrl}/**`, (route) =>
     route
-      .fetch()
+      // The server may close an idle connection just as it is used again.
+      .fetch({ maxRetries: 2 })
       .then((response) => route.fulfill({ response }))
       .catch(() => {}),
   );
