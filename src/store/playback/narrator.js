@@ -41,7 +41,9 @@ export function createNarrator(audio, report) {
   function fail(failed) {
     if (speech !== failed) return;
     loadedPath = null;
-    stop({ ...SILENCE, owner: failed?.owner, hasFailed: true });
+    // A track that was only being prepared has no owner to tell, and the last report stands.
+    if (failed) stop({ ...SILENCE, owner: failed.owner, hasFailed: true });
+    else silence();
   }
 
   function enterLine(index) {

@@ -177,3 +177,12 @@ test.each([
   await pass(11);
   expect(playback).toMatchObject({ owner: path, hasFailed: true, isPlaying: false });
 });
+
+test('a failure stays reported when the track then fails to be prepared too', async () => {
+  const { narrator, playback, speak } = setUp();
+  speak('damaged');
+  await pass(0.1);
+  narrator.prepare({ path: 'damaged', getSource: async () => 'damaged' });
+  await pass(11);
+  expect(playback).toMatchObject({ owner: 'damaged', hasFailed: true });
+});
