@@ -43,7 +43,14 @@ export const readRescue =
     return { path, isOwn, ...parseBackup(await files.readText(path)) };
   };
 
+/** A kill may have left older copies of the same database. They go first, so as never to be offered. */
 export const discardRescue =
   (path) =>
-  (dispatch, getState, { files }) =>
-    files.remove(path);
+  async (dispatch, getState, { files }) => {
+    const copies = await dispatch(listCopies());
+    const rescue = copies.find((copy) => copy.path === path);
+    const spent = copies.filter(
+      ({ databaseId, serial }) => databaseId === rescue?.databaseId && serial <= rescue.serial,
+    );
+    for (const copy of spent.reverse()) await files.remove(copy.path);
+  };

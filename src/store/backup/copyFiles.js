@@ -21,6 +21,7 @@ export const listCopies =
       .map(([, serial, databaseId]) => ({
         path: copyPath(serial, databaseId),
         serial: Number(serial),
+        databaseId,
         isOwn: databaseId === getState().settings.databaseId,
       }))
       .sort((a, b) => b.serial - a.serial);

@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { BACKUP_SLICES } from '../../domain/backup/contents.js';
 import { selectIsOpen } from '../persistence/persistenceThunks.js';
 
@@ -28,7 +29,9 @@ export function scheduleCopies(store, { copy, onLeaving }) {
   store.subscribe(() => {
     const before = seen;
     seen = store.getState();
-    const hasChanged = (name) => selectIsOpen(before, name) && before[name] !== seen[name];
+    // redux-persist gives every slice a new object whenever it flushes one.
+    const hasChanged = (name) =>
+      selectIsOpen(before, name) && !shallowEqual(before[name], seen[name]);
     if (!BACKUP_SLICES.some(hasChanged)) return;
     isStale = true;
     clearTimeout(timer);

@@ -98,6 +98,30 @@ test('the copy of a vanished database outlives new records until it is restored'
   expect([listFiles().length, await emptied.dispatch(findRescue())]).toEqual([1, undefined]);
 });
 
+test('an older copy that a kill left behind is not offered after the newer one', async () => {
+  const { phone, store, listFiles } = await startPhone();
+  await store.dispatch(writeCopy());
+  await store.dispatch(fill(200));
+  jest.spyOn(phone.services.files, 'remove').mockRejectedValueOnce(new Error('Killed'));
+  await expect(store.dispatch(writeCopy())).rejects.toThrow('Killed');
+  expect(listFiles()).toHaveLength(2);
+
+  const emptied = await loseDatabase(phone);
+  await emptied.dispatch(restoreBackup(await emptied.dispatch(readRescue())));
+  expect(emptied.getState().farm).toEqual(store.getState().farm);
+  expect([listFiles().length, await emptied.dispatch(findRescue())]).toEqual([1, undefined]);
+});
+
+test('a change to something that no backup holds makes no copy', async () => {
+  const { store } = await startPhone();
+  const copy = jest.fn(async () => {});
+  let leave;
+  scheduleCopies(store, { copy, onLeaving: (listener) => (leave = listener) });
+  store.dispatch(settingsChanged({ speechRate: 0.8 }));
+  leave();
+  expect(copy).not.toHaveBeenCalled();
+});
+
 test('a copy that does not fit on the disk leaves the older one', async () => {
   const { phone, store } = await startPhone();
   const counts = countContents(store.getState());
